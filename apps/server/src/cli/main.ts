@@ -1,0 +1,22 @@
+import { Command } from 'commander';
+import { isOutage } from '../db/outage';
+import { codeOf } from '../errors';
+
+const program = new Command('arts-events').description(
+  'Collects arts events and serves them to the app',
+);
+
+const COMMANDS: Command[] = [];
+
+function lineFor(error: unknown): string {
+  const message = (error instanceof Error && error.message) || codeOf(error) || String(error);
+  return isOutage(error) ? `The database cannot be used: ${message}` : message;
+}
+
+try {
+  for (const command of COMMANDS) program.addCommand(command);
+  await program.parseAsync();
+} catch (error) {
+  console.error(process.env.ARTS_LOG_LEVEL === 'debug' ? error : `arts-events: ${lineFor(error)}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,15 @@
+import { codeOf } from '../errors';
+
+const SQLITE = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|NOMEM|READONLY)/;
+/** Connection lost, deadlock, out of resources, shutting down, I/O error, or now a standby. */
+const POSTGRES = /^(08...|40...|5[378]...|25006)$/;
+const NETWORK = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
+/** pg gives these no code. */
+const DROPPED = /^Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+
+/** Did storage fail in a way that can pass, so that the same request is worth sending again? */
+export function isOutage(error: unknown): boolean {
+  const code = codeOf(error);
+  if (code === 'ENOSPC' || [SQLITE, POSTGRES, NETWORK].some((kind) => kind.test(code))) return true;
+  return error instanceof Error && (DROPPED.test(error.message) || isOutage(error.cause));
+}
