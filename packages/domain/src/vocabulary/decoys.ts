@@ -1,0 +1,15 @@
+/** Phrases that hold a tag's name and mean something else. The longest match wins, so these mask it. */
+export const DECOYS = `opera house, soap opera, night at the opera, blues alley, moody blues, house of blues, daft punk,
+  rock creek, hard rock cafe, little rock, red rocks, rock star, pop up, pop culture, pop in, soul food,
+  house band, open house, full house, white house, in house, the house, wolf trap, tourist trap,
+  the country, this country, our country, cross country, country club, metal detector,
+  in full swing, jazz age, jazz hands, latin grammy, french horn, gospel according, chorus line, a chorus of,
+  electronic ticket, electronic device, electronic delivery, acoustic guitar, symphony of, stand up for, stand up to, stand up against,
+  sculpture garden, portrait gallery, a portrait of, intimate portrait, museum of american history, museum of natural history,
+  museum of asian art, museum of african art, american art museum, air and space, museum of the american indian,
+  museum of african american history, spy museum, holocaust memorial museum, museum of women,
+  shakespeare library, shakespeare theatre company, mosaic theater, dc improv, harry potter, beatrix potter,
+  drawing on, drawing from, drawing upon, drawing inspiration, weaving together, photo id, photo credit, photo by, photograph by,
+  in history, play with, play music, on tour, tour de force, national tour, world tour, opening act, opening for, opening night,
+  world class, first class, class of, book now, book your, book tickets, conference room, lecture hall, recital hall,
+  friends and family, family and friends, family band, family drama, pride and prejudice, doc watson`;
