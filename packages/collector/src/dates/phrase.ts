@@ -57,6 +57,7 @@ function draftsOf(parts: Part[]): Draft[] {
     const [before, after] = [between, []];
     if (last && closesRange(last, between)) {
       last.to = part;
+      if (!hasTime(between)) between.length = 0;
       continue;
     }
     if (isCue(before.at(-1), 'until')) drafts.push({ to: part, before, after });

@@ -29,7 +29,8 @@ function slotsOf(parts: Part[]): Slot[] {
     if (part.kind !== 'time') continue;
     const last = slots.at(-1);
     const isEnd =
-      isCue(parts[at - 1], 'until') || (isDash(parts[at - 1]) && parts[at - 2] === last?.from);
+      isCue(parts[at - 1], 'until') ||
+      (last && isDash(parts[at - 1]) && parts[at - 2] === last.from);
     const label = labels.get(part);
     if (!isEnd || (last?.label === 'doors' && label === 'show')) slots.push({ from: part, label });
     else if (last) last.to = part;
