@@ -46,3 +46,12 @@ export function formatWhen(event: Scheduled, times: Instant[]): string {
   const hasOpeningTime = event.timePrecision === 'exact' && times.length > 0;
   return hasOpeningTime ? `${formatTimes(times, 'exact')} · ${through}` : through;
 }
+
+/** One showing, away from any day's heading. An exhibition is "Jan 8 – Mar 3, 2027". */
+export function formatShowing(event: Scheduled, occurrence: Instant): string {
+  if (!isSpan(event)) return formatOccurrence(occurrence, event.timePrecision);
+  const [first, last] = [dateAt(event.startsAt), lastDateOf(event)];
+  const isSameYear = first.slice(0, 4) === last.slice(0, 4);
+  const opening = formatDate(first, isSameYear ? 'MMM d' : 'MMM d, yyyy');
+  return `${opening} – ${formatDate(last, 'MMM d, yyyy')}`;
+}
