@@ -1,7 +1,7 @@
 import { categoryTerm, performerTerm, seriesTerm, type Term, venueTerm } from '../terms';
 import { withAncestors } from '../vocabulary/tags';
 
-/** What the ranking knows of an event. */
+/** What the ranking knows of an event. It is treated as immutable: a change is a new object. */
 export interface Rankable {
   id: string;
   category: string;
@@ -11,10 +11,16 @@ export interface Rankable {
   seriesKey?: string | null;
 }
 
+const known = new WeakMap<Rankable, readonly Term[]>();
+
 /** Broader tags count too: a bebop night is also jazz. */
-export function featuresOf(event: Rankable): Term[] {
-  const features = [...withAncestors(event.tags), ...event.performers.map(performerTerm)];
-  if (event.seriesKey) features.push(seriesTerm(event.seriesKey));
-  if (event.venueId) features.push(venueTerm(event.venueId));
-  return [...new Set([...features, categoryTerm(event.category)])];
+export function featuresOf(event: Rankable): readonly Term[] {
+  let features = known.get(event);
+  if (!features) {
+    const terms = new Set([...withAncestors(event.tags), ...event.performers.map(performerTerm)]);
+    if (event.seriesKey) terms.add(seriesTerm(event.seriesKey));
+    if (event.venueId) terms.add(venueTerm(event.venueId));
+    known.set(event, (features = [...terms.add(categoryTerm(event.category))]));
+  }
+  return features;
 }

@@ -1,14 +1,75 @@
 import type { ReactionKind } from '../records';
-import type { Term } from '../terms';
-import type { Rankable } from './features';
+import { categoryTerm, type Term, venueTerm } from '../terms';
+import { featuresOf, type Rankable } from './features';
+import { categoryPlural, eventsPhrase, termLabel, type VenueNameOf } from './labels';
+import type { Opinion } from './learn';
 import type { Ranking } from './ranker';
+import { BASE_SCORE, pointsOf, SCORE_WEIGHTS, type ScoreTerms } from './score';
 
-export type VenueNameOf = (venueId: string) => string | undefined;
+export { termLabel, type VenueNameOf } from './labels';
 
-/** A term as a chip reads: "jazz", "Film", "Beth Orton", "Black Cat". */
-export function termLabel(term: Term, venueNameOf: VenueNameOf): string {
-  return venueNameOf(term) ?? term;
+const byLiking = (a: Opinion, b: Opinion) => +b.isStreak - +a.isStreak || b.weight - a.weight;
+const byAversion = (a: Opinion, b: Opinion) => +b.isRejected - +a.isRejected || a.weight - b.weight;
+
+const liked = (opinions: Opinion[]) =>
+  opinions.filter(({ weight, isStreak }) => weight > 0 || isStreak).sort(byLiking);
+const disliked = (opinions: Opinion[]) =>
+  opinions.filter(({ weight, isRejected }) => weight < 0 || isRejected).sort(byAversion);
+
+/** The first of these terms that the event has, as it reads inside a sentence. */
+function statedFor(terms: Term[], event: Rankable, venueNameOf: VenueNameOf): string | undefined {
+  const term = featuresOf(event).find((feature) => terms.includes(feature));
+  if (term === categoryTerm(event.category)) return categoryPlural(event.category);
+  return term && termLabel(term, venueNameOf, event);
 }
+
+function boostReason(ranking: Ranking, event: Rankable, venueNameOf: VenueNameOf): string | null {
+  if (ranking.reactionTo(event) === 'like') return 'You liked this';
+  const stated = statedFor(ranking.taste.stated.parsedBoosts, event, venueNameOf);
+  if (stated) return `You asked for ${stated}`;
+  const [best] = liked(ranking.opinions(event));
+  return best
+    ? `You liked ${eventsPhrase(best.feature.term, best.likes, venueNameOf, event)}`
+    : null;
+}
+
+function blockReason(ranking: Ranking, event: Rankable, venueNameOf: VenueNameOf): string | null {
+  const stated = statedFor(ranking.taste.stated.parsedBlocks, event, venueNameOf);
+  if (stated) return `You said no to ${stated}`;
+  if (ranking.reactionTo(event) === 'dislike') return 'You disliked this';
+  const [worst] = disliked(ranking.opinions(event));
+  return worst
+    ? `You disliked ${eventsPhrase(worst.feature.term, worst.dislikes, venueNameOf, event)}`
+    : null;
+}
+
+function categoryReason(
+  ranking: Ranking,
+  event: Rankable,
+  venueNameOf: VenueNameOf,
+): string | null {
+  const term = categoryTerm(event.category);
+  if (ranking.taste.stated.categories.some((category) => category === event.category)) {
+    return `You picked ${termLabel(term, venueNameOf)}`;
+  }
+  const opinion = ranking.opinions(event).find(({ feature }) => feature.term === term);
+  return opinion ? `You liked ${eventsPhrase(term, opinion.likes, venueNameOf, event)}` : null;
+}
+
+type Explainer = typeof boostReason;
+
+const venueReason =
+  (verb: string): Explainer =>
+  (_, { venueId = '' }, venueNameOf) =>
+    `You ${verb} ${termLabel(venueTerm(venueId), venueNameOf)}`;
+
+const EXPLAINERS: [keyof ScoreTerms, Explainer][] = [
+  ['tagBoostMatch', boostReason],
+  ['followedVenue', venueReason('follow')],
+  ['categoryLikeRatio', categoryReason],
+  ['tagBlockMatch', blockReason],
+  ['avoidedVenue', venueReason('avoid')],
+];
 
 /** Why an event ranks high, in a few words: "You liked 3 jazz events". */
 export function reasonFor(
@@ -16,8 +77,12 @@ export function reasonFor(
   event: Rankable,
   venueNameOf: VenueNameOf,
 ): string | null {
-  void [ranking, event, venueNameOf];
-  return null;
+  const terms = ranking.scoreTerms(event);
+  const points = (name: keyof ScoreTerms) => SCORE_WEIGHTS[name] * terms[name];
+  // "You liked 9 concerts" is true of half the feed, so the category speaks only when nothing else does.
+  const [, explain] =
+    EXPLAINERS.find(([name]) => points(name) > 0 && points(name) >= points('followedVenue')) ?? [];
+  return explain?.(ranking, event, venueNameOf) ?? null;
 }
 
 export interface MatchLine {
@@ -32,8 +97,18 @@ export function matchBreakdown(
   event: Rankable,
   venueNameOf: VenueNameOf,
 ): MatchLine[] {
-  void [ranking, event, venueNameOf];
-  return [{ label: 'Every event starts here', points: 50 }];
+  const terms = ranking.scoreTerms(event);
+  const lines = [{ label: 'Every event starts here', points: 100 * BASE_SCORE }];
+  let [sum, shown] = [BASE_SCORE, 100 * BASE_SCORE];
+  for (const [name, explain] of EXPLAINERS) {
+    // Rounding the running total, not each line, keeps the lines' sum equal to the score.
+    sum += SCORE_WEIGHTS[name] * terms[name];
+    const points = pointsOf(sum) - shown;
+    const label = points === 0 ? null : explain(ranking, event, venueNameOf);
+    if (label) lines.push({ label, points });
+    shown += points;
+  }
+  return lines;
 }
 
 /** The toast after a reaction, from the ranking that already holds it: "More jazz moved up". */
@@ -43,8 +118,17 @@ export function describeReaction(
   kind: ReactionKind,
   venueNameOf: VenueNameOf,
 ): string {
-  void [ranking, event, venueNameOf];
-  return kind;
+  if (kind === 'hide') return 'Hidden on every day';
+  const opinions = (kind === 'like' ? liked : disliked)(ranking.opinions(event));
+  const ofKind = (wanted: string) =>
+    opinions.find(({ feature }) => feature.kind === wanted)?.feature.term;
+  const [tag, venue] = [ofKind('tag'), ofKind('venue')];
+  const place = venue ? ` at ${termLabel(venue, venueNameOf)}` : '';
+  const subject = tag ? termLabel(tag, venueNameOf) : `${categoryPlural(event.category)}${place}`;
+  if (kind === 'like') return `More ${subject} moved up`;
+  return tag
+    ? `You’ll see less ${subject} near the top`
+    : `You’ll see fewer ${subject} near the top`;
 }
 
 export interface LearnedChip {
@@ -53,11 +137,32 @@ export interface LearnedChip {
   count: number;
 }
 
+const LEARNED_CHIPS = 12;
+
 /** What Taste shows as learned, strongest first. */
 export function learnedTaste(
   ranking: Ranking,
   venueNameOf: VenueNameOf,
 ): { more: LearnedChip[]; less: LearnedChip[] } {
-  void [ranking, venueNameOf];
-  return { more: [], less: [] };
+  const chips = (opinions: Opinion[], side: 'likes' | 'dislikes') =>
+    opinions
+      .filter(({ feature }) => feature.kind !== 'series')
+      .sort(
+        (a, b) => b[side] - a[side] || +(b.feature.kind === 'tag') - +(a.feature.kind === 'tag'),
+      )
+      .slice(0, LEARNED_CHIPS)
+      .map(({ feature: { term }, [side]: count }) => {
+        const source = ranking.taste.reactions.find(({ event }) =>
+          featuresOf(event).includes(term),
+        );
+        return { term, count, label: termLabel(term, venueNameOf, source?.event) };
+      });
+  const opinions = ranking.opinions();
+  return {
+    more: chips(
+      liked(opinions).filter(({ likes, dislikes, isStreak }) => likes > dislikes || isStreak),
+      'likes',
+    ),
+    less: chips(disliked(opinions), 'dislikes'),
+  };
 }

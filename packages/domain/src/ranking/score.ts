@@ -27,6 +27,9 @@ export const SCORE_WEIGHTS: ScoreTerms = {
 
 export const clamp = (value: number): number => (value < 0 ? 0 : value > 1 ? 1 : value);
 
+/** A sum as whole points out of 100. The nudge rounds an exact half up in any order of addition. */
+export const pointsOf = (sum: number): number => Math.round(clamp(sum) * 100 + 1e-9);
+
 /** Rounded to two decimals, so that 0.5 + 0.2 is a Top pick whatever floating point makes of it. */
 export function scoreOf(terms: ScoreTerms): number {
   const sum =
@@ -36,7 +39,7 @@ export function scoreOf(terms: ScoreTerms): number {
     SCORE_WEIGHTS.tagBlockMatch * terms.tagBlockMatch +
     SCORE_WEIGHTS.followedVenue * terms.followedVenue +
     SCORE_WEIGHTS.avoidedVenue * terms.avoidedVenue;
-  return Math.round(clamp(sum) * 100) / 100;
+  return pointsOf(sum) / 100;
 }
 
 export const bandOf = (score: number): Band =>

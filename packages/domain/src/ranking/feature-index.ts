@@ -1,0 +1,75 @@
+import { categoryTerm, splitTerm, type Term, type TermKind } from '../terms';
+import { featuresOf, type Rankable } from './features';
+import type { RankingStats } from './stats';
+
+export interface Feature {
+  term: Term;
+  kind: TermKind;
+  /** Liking something rare says more than liking something common. */
+  rarity: number;
+  /** Is it a tag, performer or series on few enough events for three reactions to settle it? */
+  isDistinctive: boolean;
+  appeal: number;
+}
+
+export interface IndexedEvent {
+  features: Feature[];
+  category: Feature;
+  /** Keeps an event with many features from outweighing one with few. */
+  scale: number;
+  /** The mean appeal of its features. */
+  appeal: number;
+}
+
+const DISTINCTIVE_SHARE = 0.1;
+/** In a small catalog, a tenth would be too few events for any genre. */
+const DISTINCTIVE_COUNT = 25;
+const SCALE_EXPONENT = 0.75;
+
+/** Works out once, for everyone, what the statistics say of each feature and event. */
+export class FeatureIndex {
+  private readonly features = new Map<Term, Feature>();
+  private readonly events = new WeakMap<Rankable, IndexedEvent>();
+
+  constructor(private readonly stats: RankingStats) {}
+
+  event(event: Rankable): IndexedEvent {
+    let indexed = this.events.get(event);
+    if (!indexed) {
+      const features = featuresOf(event).map((term) => this.feature(term));
+      // A long bill counts as one feature, or a festival could never match as well as a solo show.
+      const size = features.length - Math.max(0, event.performers.length - 1);
+      indexed = {
+        features,
+        category: this.feature(categoryTerm(event.category)),
+        scale: Math.max(1, size) ** -SCALE_EXPONENT,
+        appeal: features.reduce((total, { appeal }) => total + appeal, 0) / features.length,
+      };
+      this.events.set(event, indexed);
+    }
+    return indexed;
+  }
+
+  private feature(term: Term): Feature {
+    let feature = this.features.get(term);
+    if (!feature) {
+      const { eventCount, featureCounts, appeal } = this.stats;
+      const { kind } = splitTerm(term);
+      const count = valueOf(featureCounts, term) ?? 1;
+      const isFew = count <= Math.max(DISTINCTIVE_COUNT, DISTINCTIVE_SHARE * eventCount);
+      feature = {
+        term,
+        kind,
+        rarity: Math.log1p(Math.max(eventCount, count) / count),
+        isDistinctive: isFew && kind !== 'venue' && kind !== 'category',
+        appeal: valueOf(appeal, term) ?? 0,
+      };
+      this.features.set(term, feature);
+    }
+    return feature;
+  }
+}
+
+function valueOf(values: Record<Term, number>, term: Term): number | undefined {
+  return Object.hasOwn(values, term) ? values[term] : undefined;
+}
