@@ -12,6 +12,8 @@ export interface CatalogVenue extends Venue {
   aliases: string[];
   /** Its ids on ticketing platforms. */
   externalIds: string[];
+  /** For a venue that programs one genre: the tags that it lends to its events. */
+  tags: string[];
 }
 
 export interface Source {
