@@ -149,8 +149,16 @@ function attachYears(parts: Part[]): Part[] {
   return kept;
 }
 
+/** The Thursday of "Every Thursday, April 2 - May 28" belongs to the rule, not to April 2. */
+const markRepeats = (tokens: Token[]): Token[] =>
+  tokens.map((token, at) =>
+    token.kind === 'weekday' && isCue(tokens[at - 1], 'every', 'other')
+      ? { ...token, isPlural: true }
+      : token,
+  );
+
 export function partsOf(written: Token[], isDayFirst: boolean): Part[] {
-  const tokens = findBareTimes(written.filter(({ kind }) => kind !== 'filler'));
+  const tokens = markRepeats(findBareTimes(written.filter(({ kind }) => kind !== 'filler')));
   const parts: Part[] = [];
   let next = 0;
   for (const [at, token] of tokens.entries()) {

@@ -24,7 +24,7 @@ export interface Phrase {
   isAllDay: boolean;
 }
 
-const isFullDay = (part: Part | undefined): part is DayPart & FullDay =>
+export const isFullDay = (part: Part | undefined): part is DayPart & FullDay =>
   part?.kind === 'day' && part.month !== undefined;
 
 /** Figures are read month first in the Americas and day first elsewhere. */

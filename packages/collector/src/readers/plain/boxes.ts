@@ -1,0 +1,106 @@
+import { type AnyNode, type Element, isTag, isText } from 'domhandler';
+
+/** An element as the general reader sees it: what it is, and what it inherits from those around it. */
+export interface Box {
+  /** Counts only elements that set their text apart from their neighbours'. */
+  depth: number;
+  /** The same for elements that are reached through the same tags. */
+  path: number;
+  /** The nearest two class names, which tell a card's title from its venue. */
+  look: string;
+  /** The words in the class names of this element and its nearest wrappers, nearest first. */
+  hints: string[];
+  /** 1 to 6 inside a heading, else 0. */
+  heading: number;
+  isBold: boolean;
+  isApart: boolean;
+  /** Its children are a row of labels, as a card made of spans is, not a sentence. */
+  isRow: boolean;
+  href?: string;
+  /** A date that the markup holds in an attribute. */
+  stamp?: string;
+}
+
+const names = (list: string) => new Set(list.split(' '));
+
+const UNREAD = names(
+  'head script style noscript template svg iframe select textarea nav del s strike video audio',
+);
+const INLINE = names(
+  'a abbr b bdi big cite code em font i label mark q small span strong sub sup time u wbr img br',
+);
+const TEXT_BLOCKS = names('p h1 h2 h3 h4 h5 h6 b strong em i font');
+const UNREAD_NAME =
+  /(?:^|\s)(?:comments?(?:-list|-area)?|commentlist|breadcrumbs?|site-footer|material-(?:icons|symbols)\S*)(?:\s|$)/;
+const HINTED_WRAPPERS = 3;
+const DEEPEST = 200;
+
+export const PAGE_BOX: Box = {
+  depth: 0,
+  path: 0,
+  look: '',
+  hints: [],
+  heading: 0,
+  isBold: false,
+  isApart: true,
+  isRow: false,
+};
+
+export function isUnread({ name, attribs }: Element, parent: Box): boolean {
+  const isPageFooter = name === 'footer' && parent.depth <= 4;
+  const isLandmark = attribs.role === 'navigation' || attribs.role === 'contentinfo';
+  const isNamed = name !== 'body' && UNREAD_NAME.test(`${attribs.id ?? ''} ${attribs.class ?? ''}`);
+  return UNREAD.has(name) || isPageFooter || isLandmark || isNamed;
+}
+
+const hasOwnWords = (node: AnyNode): boolean => isText(node) && /[\p{L}\p{N}]/u.test(node.data);
+
+function extendPath(path: number, name: string): number {
+  return Array.from(name).reduce(
+    (sum, letter) => (Math.imul(sum, 31) + letter.charCodeAt(0)) | 0,
+    path + 1,
+  );
+}
+
+function stampOf({ attribs }: Element): string | undefined {
+  const value = attribs.datetime ?? attribs['data-date'] ?? attribs['data-day'] ?? '';
+  return /^\d{4}-\d\d-\d\d(?![^Z]*Z)/.exec(value.slice(0, 30))?.[0];
+}
+
+const wordsOfNames = (text: string): string =>
+  text
+    .slice(0, 300)
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/[^a-z]+/g, ' ');
+
+export function boxOf(element: Element, parent: Box): Box {
+  const { name, attribs, children } = element;
+  const className = attribs.class?.trim() ?? '';
+  const isLabel = className !== '' || name === 'a' || name === 'time';
+  const isInline = INLINE.has(name);
+  const isApart = !isInline || (parent.isRow && isLabel);
+  const heading = /^h[1-6]$/.test(name) ? Number(name[1]) : parent.heading;
+  const firstClass = /^[^\s\d]*/.exec(className)?.[0];
+  const mayBeRow = !TEXT_BLOCKS.has(name) && (!isInline || parent.isRow);
+  const isClassedRow = children.filter((child) => isTag(child) && child.attribs.class).length > 1;
+  return {
+    depth: Math.min(DEEPEST, parent.depth + (isApart ? 1 : 0)),
+    path: isInline ? parent.path : extendPath(parent.path, name),
+    look: firstClass ? `${firstClass} ${parent.look.split(' ')[0]}` : parent.look,
+    hints: [
+      wordsOfNames(`${className} ${attribs.itemprop ?? ''}`),
+      ...parent.hints.slice(0, HINTED_WRAPPERS - 1),
+    ],
+    heading,
+    isBold:
+      parent.isBold ||
+      name === 'b' ||
+      name === 'strong' ||
+      /font-weight:\s?(?:bold|[6-9]00)/.test(attribs.style ?? ''),
+    isApart,
+    isRow: (mayBeRow || (isClassedRow && !heading)) && !children.some(hasOwnWords),
+    href: name === 'a' ? attribs.href : parent.href,
+    stamp: stampOf(element) ?? parent.stamp,
+  };
+}

@@ -1,0 +1,85 @@
+import { type Part, partsOf } from '../../dates/parts';
+import { isFullDay } from '../../dates/phrase';
+import { repeatOf } from '../../dates/repeat';
+import { tokenize } from '../../dates/tokens';
+import type { TextLine } from './flatten';
+
+/** A line with what it says about days and times. */
+export interface Line extends TextLine {
+  /** Its place in the page's text, before any lines were joined or left out. */
+  source: number;
+  parts: Part[];
+  /** How many of its words are not about a date, a time or a price. */
+  words: number;
+  /** It gives an entry's day or rule, rather than mentioning one in passing. */
+  isDate: boolean;
+  /** It gives a time and no day. */
+  isTime: boolean;
+}
+
+const LONGEST_READ = 600;
+/** "Opening reception:" or "Main Stage" may stand beside a date. */
+export const LABEL_WORDS = 4;
+const MOST_WORDS_BEFORE_DATE = 16;
+const MOST_WEEKDAYS_OF_A_SERIES = 3;
+
+const NOT_AN_EVENT_DATE =
+  /\b(?:posted|published|updated|modified|on[ -]?sale|pre-?sale|sales? (?:start|end|begin)s?|deadline|due|release[ds]?|copyright|regist\w+ (?:by|opens|closes|ends)|(?:rsvp|apply|book) by|(?:moved|rescheduled|postponed) from|original(?:ly| date)|closed|expires?|valid)\b/i;
+const NOT_A_START_TIME =
+  /\b(?:run(?:ning)? ?time|duration|length|hours|box office|on[ -]?sale|ends?)\b/i;
+
+const countWords = (parts: Part[]): number => parts.filter(({ kind }) => kind === 'word').length;
+
+/** Is the mark all that the line is about, or does it open the line or close a short one? */
+function isProminent(parts: Part[], isMark: (part: Part) => boolean): boolean {
+  const first = parts.findIndex(isMark);
+  if (first < 0) return false;
+  const before = countWords(parts.slice(0, first));
+  const after = countWords(parts.slice(parts.findLastIndex(isMark)));
+  return (
+    before === 0 ||
+    before + after <= LABEL_WORDS ||
+    (after <= 2 && before <= MOST_WORDS_BEFORE_DATE)
+  );
+}
+
+/** "Midnight" and "Noon" begin many titles, so beside other words only figures count. */
+export const isFigureTime = (part: Part, text: string): boolean =>
+  part.kind === 'time' && /\d/.test(text.charAt(part.start));
+
+function isSeries(parts: Part[], words: number): boolean {
+  const repeat = words <= 2 && parts.length > 1 ? repeatOf(parts) : undefined;
+  return repeat?.isStated === true && repeat.weekdays.length <= MOST_WEEKDAYS_OF_A_SERIES;
+}
+
+export function lineWith(line: TextLine & Pick<Line, 'source'>, parts: Part[]): Line {
+  const { text } = line;
+  const words = countWords(parts);
+  const hasDay = parts.some(isFullDay);
+  const head = text.slice(0, (parts.find(isFullDay)?.end ?? 0) + 12);
+  const isDate = hasDay
+    ? isProminent(parts, isFullDay) && !NOT_AN_EVENT_DATE.test(head)
+    : isSeries(parts, words);
+  const isTimeMark = (part: Part) =>
+    words === 0 ? part.kind === 'time' : isFigureTime(part, text);
+  const isTime =
+    !hasDay &&
+    !isDate &&
+    isProminent(parts, isTimeMark) &&
+    !NOT_A_START_TIME.test(text.slice(0, 40));
+  return { ...line, parts, words, isDate, isTime };
+}
+
+export const readLine = (line: TextLine & Pick<Line, 'source'>, isDayFirst: boolean): Line =>
+  lineWith(line, partsOf(tokenize(line.text.slice(0, LONGEST_READ)), isDayFirst));
+
+/** Do the class names of the line's element or its nearest wrappers hold one of these words? */
+export const isHinted = ({ box }: TextLine, words: RegExp, wrappers = 2): boolean =>
+  box.hints.slice(0, wrappers).some((hint) => words.test(hint));
+
+/** The shallowest gap between two lines, which says how closely they belong together. */
+export function gapBetween(lines: Line[], from: number, to: number): number {
+  let gap = Infinity;
+  for (let at = from + 1; at <= to; at += 1) gap = Math.min(gap, lines[at]?.gap ?? -1);
+  return gap;
+}

@@ -1,0 +1,110 @@
+import { foldText } from '@arts-events/domain/text';
+import type { Part } from '../../dates/parts';
+import { isFullDay } from '../../dates/phrase';
+import { monthHeadingOf } from './calendar';
+import { isFigureTime, isHinted, type Line } from './line';
+
+/** A line that could be an entry's title. */
+export interface Title {
+  at: number;
+  line: Line;
+  /** Without the date or time that shares its line. */
+  text: string;
+  /** How much it looks like a title: about 1 for plain text, 4 and more for a heading. */
+  weight: number;
+}
+
+/** Set as a title, by its tag, its class or bold type. */
+export const MARKED_WEIGHT = 2.5;
+const LONGEST_TITLE = 200;
+const LONGEST_PLAIN_TITLE = 120;
+
+const TITLE_HINT = /title|headlin|\b(?:name|heading|artist)\b/;
+const DETAIL_HINT =
+  /venue|location|address|categor|\b(?:cat|tags?|type|genres?|label|badge|status|price|cost|btn|button|age|date|dates|time|meta|sub|pre|eyebrow|kicker|tagline|presents?|presenter|presented|promoter|support|supporting)\b|subtitle|subhead|desc|excerpt/;
+
+/** The words of buttons, labels and section headings. A text made only of these is no title. */
+const STOCK_WORDS = new Set(
+  `a about add additional admission age ages all and at available back book booking buy by calendar cancelled canceled click
+  close coming cost current currently date dates day description detail details doors download event events exhibit exhibition exhibitions
+  exhibits export fast featured few filter find for free from full future get google here hide ical ics in info information
+  is join learn left less limited list listings load location low map month more new next no not now of off on online only open our out outlook
+  over page past performance performances play playing please postponed prev previous price prices purchase read register registration
+  required reserve results rsvp sale save schedule search season seats see select selling share show showing showings shows showtimes sign sold
+  soon tba tbd the this ticket tickets time times to today tomorrow tonight trailer up upcoming us venue view visit
+  watch website week weekend whats when where with you your`.split(/\s+/),
+);
+
+function isStock(text: string): boolean {
+  return foldText(text)
+    .split(' ')
+    .every((word) => STOCK_WORDS.has(word) || /^\d{0,2}$|^20[2-3]\d$/.test(word));
+}
+
+const trimMarks = (text: string): string =>
+  text
+    .replace(/^[\s\-–—:|•·,;/@*~>)]+/, '')
+    .replace(/(?<![\s\-–—:|•·,;/@*~(])[\s\-–—:|•·,;/@*~(]+$/, '');
+
+/** What stands before or after the stretch of the line that gives its day and time. */
+function besideDate({ text, parts }: Line): string {
+  const isMark = (part: Part) => isFullDay(part) || isFigureTime(part, text);
+  const first = parts.findIndex(isMark);
+  if (first < 0) return '';
+  const nextWord = parts.findIndex((part, at) => at > first && part.kind === 'word');
+  const stretch = parts.slice(first, nextWord < 0 ? undefined : nextWord);
+  const before = parts.slice(0, first).some(({ kind }) => kind === 'word')
+    ? trimMarks(text.slice(0, parts[first]?.start)).replace(
+        / (?:on|at|from|through|until|opens)$/i,
+        '',
+      )
+    : '';
+  const after = trimMarks(text.slice(stretch.findLast(isMark)?.end));
+  if (before && !isStock(before)) return before;
+  return nextWord < 0 ? '' : after;
+}
+
+/** A long line often opens with its title, in bold or before a dash. */
+function leadOf(text: string, { stressed, box }: Line): { text: string; isStressed: boolean } {
+  const isWhole = stressed.some((run) => run.includes(text));
+  if (box.heading || isWhole) return { text, isStressed: isWhole };
+  const run = stressed
+    .map(trimMarks)
+    .find((one) => one.length > 2 && text.indexOf(one) >= 0 && text.indexOf(one) <= 1);
+  if (run) return { text: run, isStressed: true };
+  const isLong = text.length > LONGEST_PLAIN_TITLE / 2;
+  return { text: isLong ? (text.split(/ [-–—|] /)[0] ?? text) : text, isStressed: false };
+}
+
+function namesItsLink(text: string, href: string | undefined): boolean {
+  const words = foldText(text).split(' ').slice(0, 4);
+  const address = href?.toLowerCase() ?? '';
+  return words.filter((word) => address.includes(word)).length > words.length / 2;
+}
+
+const isSentence = (text: string): boolean =>
+  text.length > 50 && /[a-z][.…]$|\.\.\.$|[a-z]{3}\. [A-Z]/.test(text);
+
+function weightOf(line: Line, text: string, isStressed: boolean): number {
+  const isLinked = line.href !== undefined;
+  const isBold = isStressed && (line.box.isBold || !isLinked || line.isDate || line.isTime);
+  const marks = [
+    line.box.heading ? 3.6 - line.box.heading / 10 : isBold ? 1.5 : 0,
+    isHinted(line, TITLE_HINT, 3) ? 2.5 : 0,
+    isLinked ? 1 : 0,
+    isLinked && namesItsLink(text, line.href) ? 1 : 0,
+  ];
+  const doubt = (isHinted(line, DETAIL_HINT) ? 0.45 : 1) * (isSentence(text) ? 0.4 : 1);
+  return marks.reduce((sum, mark) => sum + mark, 1) * doubt;
+}
+
+export function titleOf(line: Line, at: number): Title | null {
+  if (monthHeadingOf(line) && line.words === 0) return null;
+  const isShared = line.isDate || line.isTime;
+  const isWordless = line.words === 0 && !line.box.heading && !isHinted(line, TITLE_HINT);
+  if (isWordless || (isShared && line.words === 0)) return null;
+  const { text, isStressed } = leadOf(isShared ? besideDate(line) : line.text, line);
+  const weight = text.length <= LONGEST_TITLE ? weightOf(line, text, isStressed) : 0;
+  const longest = weight >= MARKED_WEIGHT ? LONGEST_TITLE : LONGEST_PLAIN_TITLE;
+  return text.length > longest || isStock(text) ? null : { at, line, text, weight };
+}
