@@ -7,6 +7,7 @@ import yupPlugin, { jsonSchemaTransformer, type YupTypeProvider } from 'fastify-
 import type { Context } from './context';
 import { HttpError } from './errors';
 import { ROUTES } from './features';
+import { CACHE_REVALIDATE } from './http/caching';
 import { answerFailure } from './http/failures';
 import type { App } from './http/routes';
 import { addSafety } from './http/safety';
@@ -48,6 +49,10 @@ export async function buildApp(context: Context): Promise<App> {
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'There is nothing at this address.');
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', CACHE_REVALIDATE);
+    done();
   });
   app.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
     request.log.debug({ req: request, statusCode, ms: Math.round(elapsedTime) }, 'Answered');

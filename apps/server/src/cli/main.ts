@@ -1,12 +1,15 @@
 import { Command } from 'commander';
 import { isOutage } from '../db/outage';
 import { codeOf } from '../errors';
+import { backupCommand } from './backup';
+import { serveCommand } from './serve';
+import { workerCommand } from './worker';
 
 const program = new Command('arts-events').description(
   'Collects arts events and serves them to the app',
 );
 
-const COMMANDS: Command[] = [];
+const COMMANDS: Command[] = [serveCommand, workerCommand, backupCommand];
 
 function lineFor(error: unknown): string {
   const message = (error instanceof Error && error.message) || codeOf(error) || String(error);

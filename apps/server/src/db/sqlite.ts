@@ -13,7 +13,13 @@ import { codeOf } from '../errors';
 
 const LOCK_WAIT_MS = 15_000;
 const LOCK_POLL_MS = 2;
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
+/** With `secure_delete`, an erased account leaves no bytes behind in the file. */
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+];
 
 /** SQLite's own wait for another writer would stop the thread, and every request with it. */
 async function whenUnlocked<Result>(attempt: () => Promise<Result>): Promise<Result> {

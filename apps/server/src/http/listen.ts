@@ -16,8 +16,10 @@ export async function listen(app: App, context: Context): Promise<void> {
     if (codeOf(error) !== 'EADDRINUSE') throw error;
     throw new OperatorError(`Port ${port} is in use. Choose another with --port.`);
   });
+  const [bound] = app.addresses();
+  const boundPort = typeof bound === 'object' ? bound.port : port;
   const originOf = (name: string) =>
-    new URL(`${certificate ? 'https' : 'http'}://${name}:${app.addresses()[0]?.port}`).origin;
+    new URL(`${certificate ? 'https' : 'http'}://${name}:${boundPort}`).origin;
   const own = isLan || host === 'localhost' ? '127.0.0.1' : host.includes(':') ? `[${host}]` : host;
   const local = [...(isLan ? lanHosts() : []), own, 'localhost'].map(originOf);
   const origins = publicUrl ? [publicUrl] : local;

@@ -1,0 +1,11 @@
+/** Works something out once for each snapshot or outlook, and lets it go along with that. */
+export function derivedOnce<Source extends object, Value>(
+  derive: (source: Source) => Value,
+): (source: Source) => Value {
+  const values = new WeakMap<Source, Value>();
+  return (source) => {
+    let value = values.get(source);
+    if (value === undefined) values.set(source, (value = derive(source)));
+    return value;
+  };
+}
