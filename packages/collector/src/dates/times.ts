@@ -68,12 +68,13 @@ const clockOf = (minutes: number): ClockTime =>
   `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 
 function showSlots(slots: Slot[]): Slot[] {
-  if (!slots.some(({ label }) => label === 'doors')) return slots;
+  const labelled = (wanted: Slot['label']) => slots.filter(({ label }) => label === wanted);
+  if (labelled('doors').length === 0) return slots;
+  if (labelled('show').length > 0) return labelled('show');
   // Of two times the doors are the earlier, on whichever side the word stands.
   if (slots.length === 2)
     return slots.toSorted((a, b) => startMinutes(b) - startMinutes(a)).slice(0, 1);
-  const shows = slots.filter(({ label }) => label !== 'doors');
-  return shows.length > 0 ? shows : slots;
+  return labelled(undefined).length > 0 ? labelled(undefined) : slots;
 }
 
 /** The times at which something starts, each once, with doors only where no show time is given. */

@@ -54,7 +54,7 @@ define('and or', { kind: 'and' });
 define('at on of the open time times date dates when now view month', { kind: 'filler' });
 define('et est edt ct cst cdt mt mst mdt pt pst pdt gmt bst', { kind: 'filler' });
 
-const HALF = String.raw`\s?(?:[ap]\.?\s?m\b\.?|(?<=\d)[ap]\b)`;
+const HALF = String.raw`\s?(?:[ap]\.?\s?m\b\.?|(?<=\d)p\b|(?<=:\d\d)a\b|(?<=\d)a(?=\s?[-–]))`;
 const AMOUNT = String.raw`\d{1,6}(?:[.,]\d{2,3})?`;
 
 // Every repetition is bounded or takes a whole run, so the scan is linear on any text.

@@ -13,6 +13,7 @@ export interface Box {
   /** 1 to 6 inside a heading, else 0. */
   heading: number;
   isBold: boolean;
+  isItalic: boolean;
   isApart: boolean;
   /** Its children are a row of labels, as a card made of spans is, not a sentence. */
   isRow: boolean;
@@ -42,6 +43,7 @@ export const PAGE_BOX: Box = {
   hints: [],
   heading: 0,
   isBold: false,
+  isItalic: false,
   isApart: true,
   isRow: false,
 };
@@ -98,6 +100,7 @@ export function boxOf(element: Element, parent: Box): Box {
       name === 'b' ||
       name === 'strong' ||
       /font-weight:\s?(?:bold|[6-9]00)/.test(attribs.style ?? ''),
+    isItalic: parent.isItalic || name === 'em' || name === 'i' || name === 'cite',
     isApart,
     isRow: (mayBeRow || (isClassedRow && !heading)) && !children.some(hasOwnWords),
     href: name === 'a' ? attribs.href : parent.href,

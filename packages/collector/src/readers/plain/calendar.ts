@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@arts-events/domain/records';
 import { addDays } from '@arts-events/domain/time';
-import type { DayPart, Part } from '../../dates/parts';
+import { type DayPart, isDash, type Part } from '../../dates/parts';
 import { isFullDay } from '../../dates/phrase';
 import { isHinted, type Line, lineWith } from './line';
 
@@ -12,6 +12,7 @@ interface Month {
 /** A month's grid has at least this many numbered cells. */
 const GRID_CELLS = 20;
 const LATE_IN_MONTH = 21;
+const SHOWTIME_LINES = 12;
 const DAYS_AHEAD: Record<string, number | undefined> = { today: 0, tonight: 0, tomorrow: 1 };
 
 function dayOn(date: CalendarDate, { start, end }: Pick<Part, 'start' | 'end'>): DayPart {
@@ -32,18 +33,29 @@ const bareNumberOf = ({ parts: [first, second] }: Line): number | undefined =>
     ? first.value
     : undefined;
 
+/** A cell with nothing but its number, as in a date picker, dates nothing. */
+const isFilled = (cell: Line, next: Line | undefined): boolean =>
+  next !== undefined && next.gap >= cell.gap && bareNumberOf(next) === undefined;
+
 /** The days that the markup's attributes, or "Today", spell out. */
-function withKnownDay(line: Line, today: CalendarDate): Line {
+function withKnownDay(line: Line, following: Line[], today: CalendarDate): Line {
   const [first] = line.parts;
   if (!first) return line;
   const ahead =
     line.words === 1 && DAYS_AHEAD[line.text.slice(first.start, first.end).toLowerCase()];
-  if (typeof ahead === 'number' && !line.isDate && line.href === undefined) {
+  // Opening hours say "Today" too, and give a range or no time at all.
+  const isShowtime = (one: Line) => one.isTime && !one.parts.some(isDash);
+  const isDay =
+    !line.isDate &&
+    !following[0]?.isDate &&
+    (line.isTime ? isShowtime(line) : following.some(isShowtime));
+  if (typeof ahead === 'number' && isDay && first.start === 0 && line.href === undefined) {
     return lineWith(line, [dayOn(addDays(today, ahead), first), ...line.parts.slice(1)]);
   }
   if (!line.box.stamp) return line;
   const stamped = dayOn(line.box.stamp, first);
-  if (bareNumberOf(line) === stamped.day) return lineWith(line, [stamped]);
+  if (bareNumberOf(line) === stamped.day)
+    return isFilled(line, following[0]) ? lineWith(line, [stamped]) : line;
   const isStamped = (part: Part): part is DayPart =>
     part.kind === 'day' &&
     part.day === stamped.day &&
@@ -93,31 +105,41 @@ function cellDays(section: Line[], heading: Month): Map<Line, DayPart> {
   return days;
 }
 
+/** "Fri 3" takes the heading's month, and the end of "Fri 30 - Sun 1" the next. */
+function inMonth(parts: Part[], heading: Month): Part[] {
+  const [first] = parts;
+  if (parts.filter(isFullDay).length > 1) return parts;
+  return parts.map((part) => {
+    if (part.kind !== 'day') return part;
+    if (part.month === heading.month) return { ...part, year: part.year ?? heading.year };
+    if (part.month || first?.kind !== 'day') return part;
+    return { ...part, ...shifted(heading, part.day < first.day ? 1 : 0) };
+  });
+}
+
 function underMonth(section: Line[], heading: Month | undefined): Line[] {
   if (!heading) return section;
   const cells = cellDays(section, heading);
-  return section.map((line) => {
+  return section.map((line, at) => {
     const cell = cells.get(line);
-    if (cell) return lineWith(line, [cell]);
-    const isRange = line.parts.filter(isFullDay).length > 1;
-    const complete = (part: Part, at: number): Part => {
-      if (part.kind !== 'day' || isRange) return part;
-      const isOfMonth = part.month === undefined ? at === 0 : part.month === heading.month;
-      return isOfMonth ? { ...part, month: heading.month, year: part.year ?? heading.year } : part;
-    };
-    return lineWith(line, line.parts.map(complete));
+    return lineWith(
+      line,
+      cell && isFilled(line, section[at + 1]) ? [cell] : inMonth(line.parts, heading),
+    );
   });
 }
 
 /** Completes days from what stands around them: month headings, grids and date attributes. */
 export function completeDays(lines: Line[], today: CalendarDate): Line[] {
   const sections: { heading?: Month; lines: Line[] }[] = [{ lines: [] }];
-  for (const line of lines) {
+  for (const [at, line] of lines.entries()) {
     const heading = monthHeadingOf(line);
     // A linked month is the way to another page, unless it is set as a heading.
     if (heading && (line.href === undefined || line.box.heading))
       sections.push({ heading, lines: [] });
-    sections.at(-1)?.lines.push(withKnownDay(line, today));
+    sections
+      .at(-1)
+      ?.lines.push(withKnownDay(line, lines.slice(at + 1, at + SHOWTIME_LINES), today));
   }
   return sections.flatMap((section) => underMonth(section.lines, section.heading));
 }

@@ -1,5 +1,5 @@
 import type { Listing } from '../../listing';
-import type { Entry } from './entries';
+import type { Entry } from './cards';
 import type { Ornament } from './flatten';
 import { isHinted, type Line } from './line';
 

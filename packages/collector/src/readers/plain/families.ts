@@ -1,5 +1,5 @@
 import type { Line } from './line';
-import { type Title, titleOf } from './titles';
+import { MARKED_WEIGHT, type Title, titleOf } from './titles';
 
 /** Lines that are set alike, and so may be the titles of one list. */
 export interface Family {
@@ -10,6 +10,7 @@ export interface Family {
 
 /** Each family costs a pass over the page, so only the likeliest are tried. */
 const MOST_FAMILIES = 120;
+const VARIETY_POWER = 0.3;
 
 function placesOf({ at, line }: Title, lines: Line[]): Family['place'][] {
   if (line.isDate) return ['dated'];
@@ -21,11 +22,18 @@ function placesOf({ at, line }: Title, lines: Line[]): Family['place'][] {
   ];
 }
 
-/** Repeats count for little, since venues and categories repeat and titles mostly do not. */
+/** Repeats count against a family, since venues and categories repeat more than titles do. */
 export function weightOfTitles(titles: Title[]): number {
   const distinct = new Map(titles.map(({ text, weight }) => [text, weight]));
-  return [...distinct.values()].reduce((sum, weight) => sum + weight, 0);
+  const total = [...distinct.values()].reduce((sum, weight) => sum + weight, 0);
+  return total * (distinct.size / Math.max(1, titles.length)) ** VARIETY_POWER;
 }
+
+export const medianOf = (values: number[]): number =>
+  values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+
+export const isMarked = (titles: Title[]): boolean =>
+  medianOf(titles.map(({ weight }) => weight)) >= MARKED_WEIGHT;
 
 export function familiesOf(lines: Line[]): Family[] {
   const families = new Map<string, Family>();
@@ -34,7 +42,7 @@ export function familiesOf(lines: Line[]): Family[] {
     if (!title) continue;
     const { path, look, heading, isBold } = line.box;
     for (const place of [undefined, ...placesOf(title, lines)]) {
-      const key = [path, heading || `${look} ${isBold}`, place].join(' ');
+      const key = [path, heading || `${look} ${isBold && place !== 'dated'}`, place].join(' ');
       const family = families.get(key) ?? { titles: [], place };
       families.set(key, family);
       family.titles.push(title);

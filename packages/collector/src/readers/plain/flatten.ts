@@ -8,7 +8,7 @@ export interface TextLine {
   gap: number;
   /** The element that holds its first word. */
   box: Box;
-  /** Its stretches of bold or linked text. */
+  /** Its stretches of bold, italic or linked text. */
   stressed: string[];
   href?: string;
 }
@@ -56,7 +56,7 @@ class LineWriter {
       return;
     }
     const line = (this.line ??= this.open(box));
-    const isStressed = box.isBold || box.href !== undefined;
+    const isStressed = box.isBold || box.isItalic || box.href !== undefined;
     if (isStressed && !this.wasStressed) line.stressed.push('');
     if (isStressed) this.stress(text);
     this.wasStressed = isStressed;

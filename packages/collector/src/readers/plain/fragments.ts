@@ -1,5 +1,5 @@
 import { isDash } from '../../dates/parts';
-import { isFullDay, phraseOf } from '../../dates/phrase';
+import { phraseOf } from '../../dates/phrase';
 import { isHinted, type Line, readLine } from './line';
 
 const MOST_FRAGMENTS = 10;
@@ -7,8 +7,6 @@ const END_HINT = /\b(?:end|until)\b/;
 
 const isFragment = ({ words, parts, text }: Line): boolean =>
   words === 0 && text.length < 60 && parts.every(({ kind }) => kind !== 'price');
-
-const hasTime = ({ parts }: Line): boolean => parts.some(({ kind }) => kind === 'time');
 
 /** A style sheet often draws the dash between a start and an end. */
 function textOf(line: Line, previous: Line | undefined): string {
@@ -30,7 +28,7 @@ function joined(run: Line[], isDayFirst: boolean): Line | null {
   if (run.some(({ isTime }) => isTime) && run.some((one) => !one.isTime && one.parts.length > 1))
     return null;
   if (periods.length === 0) return times.length === 1 || isWeekdayAndDay(line) ? line : null;
-  const isTimeTakenIn = run.some((one) => hasTime(one) && !one.parts.some(isFullDay));
+  const isTimeTakenIn = run.some(({ isTime }) => isTime);
   return periods.length === 1 && !isTimeTakenIn ? line : null;
 }
 

@@ -1,4 +1,4 @@
-import { type Part, partsOf } from '../../dates/parts';
+import { isCue, type Part, partsOf } from '../../dates/parts';
 import { isFullDay } from '../../dates/phrase';
 import { repeatOf } from '../../dates/repeat';
 import { tokenize } from '../../dates/tokens';
@@ -28,6 +28,9 @@ const NOT_AN_EVENT_DATE =
 const NOT_A_START_TIME =
   /\b(?:run(?:ning)? ?time|duration|length|hours|box office|on[ -]?sale|ends?)\b/i;
 
+export const hasTime = ({ parts }: Pick<Line, 'parts'>): boolean =>
+  parts.some(({ kind }) => kind === 'time');
+
 const countWords = (parts: Part[]): number => parts.filter(({ kind }) => kind === 'word').length;
 
 /** Is the mark all that the line is about, or does it open the line or close a short one? */
@@ -49,7 +52,10 @@ export const isFigureTime = (part: Part, text: string): boolean =>
 
 function isSeries(parts: Part[], words: number): boolean {
   const repeat = words <= 2 && parts.length > 1 ? repeatOf(parts) : undefined;
-  return repeat?.isStated === true && repeat.weekdays.length <= MOST_WEEKDAYS_OF_A_SERIES;
+  const isDefinite = hasTime({ parts }) || Boolean(repeat?.weeks.length);
+  return (
+    repeat?.isStated === true && isDefinite && repeat.weekdays.length <= MOST_WEEKDAYS_OF_A_SERIES
+  );
 }
 
 export function lineWith(line: TextLine & Pick<Line, 'source'>, parts: Part[]): Line {
@@ -61,7 +67,7 @@ export function lineWith(line: TextLine & Pick<Line, 'source'>, parts: Part[]): 
     ? isProminent(parts, isFullDay) && !NOT_AN_EVENT_DATE.test(head)
     : isSeries(parts, words);
   const isTimeMark = (part: Part) =>
-    words === 0 ? part.kind === 'time' : isFigureTime(part, text);
+    words === 0 ? part.kind === 'time' || isCue(part, 'all-day') : isFigureTime(part, text);
   const isTime =
     !hasDay &&
     !isDate &&

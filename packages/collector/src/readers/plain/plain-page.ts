@@ -12,20 +12,31 @@ import { flatten, type TextLine } from './flatten';
 import { joinFragments } from './fragments';
 import { type Line, readLine } from './line';
 import { nextPageOf } from './next-page';
+import { withSeasonYears } from './seasons';
 import { withoutSideSections } from './sections';
-import { whenOf } from './when';
+import { titleTextOf, whenOf } from './when';
 
 export function linesOf(text: TextLine[], { now, timeZone }: ReadContext): Line[] {
   const isDayFirst = isDayFirstIn(timeZone);
   const lines = text.map((line, source) => readLine({ ...line, source }, isDayFirst));
-  return completeDays(joinFragments(withoutSideSections(lines), isDayFirst), dateAt(now, timeZone));
+  const whole = joinFragments(withoutSideSections(lines), isDayFirst);
+  return withSeasonYears(completeDays(whole, dateAt(now, timeZone)));
 }
 
-/** Pages repeat entries, in a carousel or for small screens. The copy in the main list is kept. */
-function withoutRepeats(listings: Listing[]): Listing[] {
+/** Pages repeat entries, in a carousel or for small screens, often without their times. */
+function withoutRepeats(listings: Listing[], timeZone: string): Listing[] {
+  const dayKey = (title: string, day: Date) => `${foldText(title)} ${dateAt(day, timeZone)}`;
+  const timedDays = new Set(
+    listings
+      .filter(({ timePrecision }) => timePrecision === 'exact')
+      .flatMap(({ title, startsAt, occurrences = [startsAt] }) =>
+        occurrences.map((start) => dayKey(title, start)),
+      ),
+  );
   const seen = new Set<string>();
-  return listings.filter(({ title, startsAt, timePrecision, endsAt, isStartUnknown }) => {
-    const key = `${foldText(title)} ${+(isStartUnknown && endsAt ? endsAt : startsAt)} ${timePrecision}`;
+  return listings.filter(({ title, startsAt, endsAt, timePrecision }) => {
+    if (timePrecision === 'unknown' && timedDays.has(dayKey(title, startsAt))) return false;
+    const key = `${foldText(title)} ${+(timePrecision === 'all-day' && endsAt ? endsAt : startsAt)}`;
     return !seen.has(key) && seen.add(key);
   });
 }
@@ -40,20 +51,15 @@ export function readPlainPage(
   const lines = linesOf(flat.lines, context);
   const page = { url, ornaments: indexOrnaments(flat.ornaments) };
   const listings = chooseLists(lines).flatMap((entries) => {
-    const whens = entries.map((entry) => whenOf(lines, entry));
-    const timings = settlePhrases(
-      whens.map(({ phrase }) => phrase),
-      context,
-    );
+    const phrases = entries.map((entry) => whenOf(lines, entry));
+    const timings = settlePhrases(phrases, context);
     return entries.flatMap((entry, at) => {
-      const { text, line } = entry.title;
-      const isCut = (line.isDate || line.isTime) && !whens[at]?.isInTitle && line.box.heading > 0;
-      const timing = timings[at];
-      return timing
-        ? [{ title: isCut ? line.text : text, ...timing, ...detailsOf(lines, entry, page) }]
+      const [phrase, timing] = [phrases[at], timings[at]];
+      return phrase && timing
+        ? [{ title: titleTextOf(entry, phrase), ...timing, ...detailsOf(lines, entry, page) }]
         : [];
     });
   });
   const nextUrl = listings.length > 0 ? nextPageOf($, url) : undefined;
-  return { listings: withoutRepeats(listings), nextUrl, problems: [] };
+  return { listings: withoutRepeats(listings, context.timeZone), nextUrl, problems: [] };
 }

@@ -16,9 +16,12 @@ export interface Title {
 
 /** Set as a title, by its tag, its class or bold type. */
 export const MARKED_WEIGHT = 2.5;
-const LONGEST_TITLE = 200;
+export const LONGEST_TITLE = 200;
 const LONGEST_PLAIN_TITLE = 120;
 
+/** Labels, addresses, introductions and the head of a grid's column. */
+const NO_TITLE =
+  /:$|^\S+[@.](?:\S+\.)?(?:com|org|net|edu)\b\S*$|^(?:about (?:the|this|our)|welcome to) |^(?:mon|tue|wed|thu|fri|sat|sun)$/i;
 const TITLE_HINT = /title|headlin|\b(?:name|heading|artist)\b/;
 const DETAIL_HINT =
   /venue|location|address|categor|\b(?:cat|tags?|type|genres?|label|badge|status|price|cost|btn|button|age|date|dates|time|meta|sub|pre|eyebrow|kicker|tagline|presents?|presenter|presented|promoter|support|supporting)\b|subtitle|subhead|desc|excerpt/;
@@ -28,9 +31,9 @@ const STOCK_WORDS = new Set(
   `a about add additional admission age ages all and at available back book booking buy by calendar cancelled canceled click
   close coming cost current currently date dates day description detail details doors download event events exhibit exhibition exhibitions
   exhibits export fast featured few filter find for free from full future get google here hide ical ics in info information
-  is join learn left less limited list listings load location low map month more new next no not now of off on online only open our out outlook
-  over page past performance performances play playing please postponed prev previous price prices purchase read register registration
-  required reserve results rsvp sale save schedule search season seats see select selling share show showing showings shows showtimes sign sold
+  is join last learn left less limited list listings load location low map month more new next no not now of off on online only open our out outlook
+  over page past performance performances play playing please postponed prev previous price prices program programs purchase read register registration
+  required reserve results rsvp run runs sale save schedule search season seats see select selling share show showing showings shows showtimes sign sold
   soon tba tbd the this ticket tickets time times to today tomorrow tonight trailer up upcoming us venue view visit
   watch website week weekend whats when where with you your`.split(/\s+/),
 );
@@ -38,7 +41,7 @@ const STOCK_WORDS = new Set(
 function isStock(text: string): boolean {
   return foldText(text)
     .split(' ')
-    .every((word) => STOCK_WORDS.has(word) || /^\d{0,2}$|^20[2-3]\d$/.test(word));
+    .every((word) => STOCK_WORDS.has(word) || /^[a-z]?\d{1,2}$|^$|^20[2-3]\d$/.test(word));
 }
 
 const trimMarks = (text: string): string =>
@@ -106,5 +109,7 @@ export function titleOf(line: Line, at: number): Title | null {
   const { text, isStressed } = leadOf(isShared ? besideDate(line) : line.text, line);
   const weight = text.length <= LONGEST_TITLE ? weightOf(line, text, isStressed) : 0;
   const longest = weight >= MARKED_WEIGHT ? LONGEST_TITLE : LONGEST_PLAIN_TITLE;
-  return text.length > longest || isStock(text) ? null : { at, line, text, weight };
+  return text.length > longest || isStock(text) || NO_TITLE.test(text)
+    ? null
+    : { at, line, text, weight };
 }

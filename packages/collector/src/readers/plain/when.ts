@@ -1,7 +1,7 @@
-import type { Part } from '../../dates/parts';
+import { isCue, type Part } from '../../dates/parts';
 import { isFullDay, type Phrase, phraseOf } from '../../dates/phrase';
-import type { Entry } from './entries';
-import { LABEL_WORDS, type Line } from './line';
+import { type Entry, FURTHEST_DATE_LINES } from './cards';
+import { gapBetween, hasTime, isHinted, LABEL_WORDS, type Line } from './line';
 
 const styleOf = ({ box }: Line): string => `${box.path} ${box.look}`;
 
@@ -9,12 +9,7 @@ const styleOf = ({ box }: Line): string => `${box.path} ${box.look}`;
 function merit(line: Line, isTitle: boolean): number {
   const days = line.parts.filter(isFullDay);
   const plainness = line.words === 0 ? 8 : line.words <= LABEL_WORDS ? 6 : 0;
-  const fullness = [
-    days.length > 0,
-    days.length > 1,
-    days.some(({ year }) => year),
-    line.parts.some(({ kind }) => kind === 'time'),
-  ];
+  const fullness = [days.length > 0, days.length > 1, days.some(({ year }) => year), hasTime(line)];
   return (isTitle ? -1 : plainness) + fullness.filter(Boolean).length * 1.1;
 }
 
@@ -24,8 +19,7 @@ function leadingParts({ parts, words }: Line): Part[] {
   const first = parts.findIndex((part) => isFullDay(part) || part.kind === 'time');
   const end = parts.findIndex(({ kind }, at) => at > first && kind === 'word');
   const stretch = parts.slice(Math.max(0, first - 2), end < 0 ? undefined : end);
-  const hasTime = stretch.some(({ kind }) => kind === 'time');
-  return hasTime
+  return hasTime({ parts: stretch })
     ? stretch
     : [
         ...stretch,
@@ -38,33 +32,77 @@ function leadingParts({ parts, words }: Line): Part[] {
 
 const LINE_BREAK: Part = { kind: 'word', start: 0, end: 0 };
 
-export interface When {
-  phrase: Phrase;
-  /** The title's line gave the day or the time, which is then no part of the title. */
-  isInTitle: boolean;
+function dateLines(dates: Line[], titleLine: Line): Line[] {
+  const meritOf = (line: Line) => merit(line, line === titleLine);
+  const best = dates.reduce((a, b) => (meritOf(b) > meritOf(a) ? b : a));
+  const isAlike = (line: Line) =>
+    styleOf(line) === styleOf(best) && line.words <= Math.max(best.words, 2);
+  return dates.filter((line) => line === best || (line !== titleLine && isAlike(line)));
+}
+
+const isLabelled = ({ parts }: Line): boolean => parts.some((part) => isCue(part, 'doors', 'show'));
+
+/** Showtimes are set alike. A time that is set otherwise counts only if it says what it is. */
+function timeLines(own: Line[], titleLine: Line): Line[] {
+  const all = own.filter(({ isTime }) => isTime);
+  const plain = all.filter(
+    (line) => line !== titleLine && (line.words <= LABEL_WORDS || line.href !== undefined),
+  );
+  const starts = plain.filter(
+    (line) => !isHinted(line, /\b(?:doors?|end)\b/, 1) || isLabelled(line),
+  );
+  const lines = [starts, plain, all.slice(0, 1)].find(({ length }) => length > 0) ?? [];
+  const best = lines.find(({ words }) => words === 0) ?? lines[0];
+  return lines.filter((line) => line.box.path === best?.box.path || isLabelled(line));
+}
+
+/** "Thursdays, 6–9 pm" as a heading gives its time to the dated lines under it. */
+function timeHeadingOf(lines: Line[], { first }: Entry): Part[] {
+  const above = lines.slice(Math.max(0, first - FURTHEST_DATE_LINES), first);
+  const distance = above.length - above.findLastIndex(({ box }) => box.heading > 0);
+  const heading = above.at(-distance);
+  if (!heading || heading.words > 0 || heading.parts.some(isFullDay)) return [];
+  const isOver =
+    gapBetween(lines, first - distance, first) >= (lines[first - distance + 1]?.gap ?? 0);
+  return isOver
+    ? heading.parts
+        .slice(
+          Math.max(
+            0,
+            heading.parts.findIndex(({ kind }) => kind === 'time'),
+          ),
+        )
+        .filter(({ kind }) => kind !== 'weekday')
+    : [];
 }
 
 /** Reads an entry's days and times from the lines that give them best. */
-export function whenOf(lines: Line[], { title, first, last, headingAt }: Entry): When {
+export function whenOf(lines: Line[], entry: Entry): Phrase {
+  const { title, first, last, headingAt } = entry;
   const own = lines.slice(first, last + 1);
-  const heading = headingAt === undefined ? undefined : lines[headingAt];
-  const dates = heading ? [heading] : own.filter(({ isDate }) => isDate);
-  const meritOf = (line: Line) => merit(line, line === title.line);
-  const best = dates.reduce((a, b) => (meritOf(b) > meritOf(a) ? b : a));
-  const isAlike = (line: Line) =>
-    styleOf(line) === styleOf(best) && line.words <= Math.max(best.words, 2) && line !== title.line;
-  const chosen = new Set(dates.filter((line) => line === best || isAlike(line)));
-  const isTimed = [...chosen].some((line) =>
-    leadingParts(line).some(({ kind }) => kind === 'time'),
+  const heading = headingAt === undefined ? [] : lines.slice(headingAt, headingAt + 1);
+  const dates = dateLines(
+    [...heading, ...own.filter(({ isDate }) => isDate && heading.length === 0)],
+    title.line,
   );
-  const times = own.filter(({ isTime }) => isTime);
-  const plainTimes = times.filter((line) => line.words <= LABEL_WORDS && line !== title.line);
-  const wanted = plainTimes.length > 0 ? plainTimes : times.slice(0, 1);
-  const isDoorsOnly = [...chosen].some(({ text }) => /\bdoors\b/i.test(text));
-  for (const line of isTimed && !isDoorsOnly ? [] : wanted) chosen.add(line);
-  const read = [...(heading ? [heading] : []), ...own].filter((line) => chosen.has(line));
-  return {
-    phrase: phraseOf(read.flatMap((line) => [...leadingParts(line), LINE_BREAK])),
-    isInTitle: chosen.has(title.line),
-  };
+  const isTimed = dates.some((line) => hasTime({ parts: leadingParts(line) }));
+  const chosen = new Set([
+    ...dates,
+    ...(isTimed && !dates.some(isLabelled) ? [] : timeLines(own, title.line)),
+  ]);
+  const parts = [...heading, ...own]
+    .filter((line) => chosen.has(line))
+    .flatMap((line) => [...leadingParts(line), LINE_BREAK]);
+  return phraseOf(
+    hasTime({ parts }) || !title.line.isDate ? parts : [...parts, ...timeHeadingOf(lines, entry)],
+  );
+}
+
+/** A date in a title's line is cut from it only if it is the entry's own: "Remembering May 4" keeps its name. */
+export function titleTextOf({ title: { line, text } }: Entry, { periods }: Phrase): string {
+  const day = line.parts.find(isFullDay);
+  const isOwn = periods
+    .flatMap(({ from, to }) => [from, to])
+    .some((one) => one?.day === day?.day && one?.month === day?.month);
+  return day && line.box.heading > 0 && !isOwn ? line.text : text;
 }
