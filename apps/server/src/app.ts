@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import yupPlugin, { jsonSchemaTransformer, type YupTypeProvider } from 'fastify-type-provider-yup';
 import type { Context } from './context';
 import { HttpError } from './errors';
@@ -20,7 +20,7 @@ function createServer({ settings: { certificate, trustedProxies }, log }: Contex
   const loggerInstance: FastifyBaseLogger = log;
   return Fastify({
     loggerInstance,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },

@@ -1,5 +1,4 @@
 import type { Catalog } from '@arts-events/collector/catalog/catalog';
-import { loadCatalog } from '@arts-events/collector/catalog/load';
 import type { Clock } from '@arts-events/domain/time';
 import type { Logger } from 'pino';
 import { LiveCatalog } from './catalog/live-catalog';
@@ -32,12 +31,18 @@ export interface Context {
 
 type Parts = Pick<Context, 'db' | 'clock' | 'log' | 'region'>;
 
+/** The loader brings every reader with it, which is slow, and needless when a region is given. */
+async function loadRegion(directory: string): Promise<Catalog> {
+  const { loadCatalog } = await import('@arts-events/collector/catalog/load');
+  return loadCatalog(directory);
+}
+
 /** Opens whichever parts are not given. */
 export async function openContext(
   settings: Settings,
   given: Partial<Parts> = {},
 ): Promise<Context> {
-  const region = given.region ?? (await loadCatalog(settings.catalogDir));
+  const region = given.region ?? (await loadRegion(settings.catalogDir));
   const db = given.db ?? (await openDatabase(locationOf(settings)));
   const clock = given.clock ?? (() => new Date(Date.now() + settings.clockOffsetMs));
   const log = given.log ?? createLogger(settings.logLevel);

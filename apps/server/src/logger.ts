@@ -21,7 +21,15 @@ function describeRequest(request: { method?: string; routeOptions?: { url?: stri
 
 export function createLogger(level: string, stream: DestinationStream = process.stderr): Logger {
   return pino(
-    { level, base: null, serializers: { err: describeError, req: describeRequest } },
+    {
+      level,
+      base: null,
+      serializers: {
+        err: describeError,
+        req: describeRequest,
+        msg: (text) => withoutEmails(String(text)),
+      },
+    },
     stream,
   );
 }

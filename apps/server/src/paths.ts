@@ -15,3 +15,6 @@ export const DEFAULT_PATHS = {
   // An upgrade replaces an installed package's folder, so its data lives elsewhere.
   dataDir: isCheckout ? join(root, '.data') : join(homedir(), '.arts-events'),
 };
+
+/** The `arts-events` command, for starting it in another process. */
+export const COMMAND_FILE = join(root, 'bin/arts-events.js');

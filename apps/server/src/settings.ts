@@ -22,6 +22,8 @@ const address = (...schemes: string[]) =>
 const wholeNumber = () =>
   number().typeError('${path} must be a number').integer('${path} must be a whole number').min(0);
 
+const BAD_NOW = '--now must be a time with its offset, such as 2026-06-15T12:00:00-04:00';
+
 const schema = object({
   ARTS_CATALOG: string().default(DEFAULT_PATHS.catalogDir),
   ARTS_DATA_DIR: string().default(DEFAULT_PATHS.dataDir),
@@ -42,10 +44,9 @@ const schema = object({
   ARTS_TILE_URL: address('http', 'https'),
   ARTS_RATE_LIMIT: wholeNumber().default(1200),
   ARTS_LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  now: string().datetime({
-    allowOffset: true,
-    message: '--now must be a time with its offset, such as 2026-06-15T12:00:00-04:00',
-  }),
+  now: string()
+    .datetime({ allowOffset: true, message: BAD_NOW })
+    .test('real', BAD_NOW, (text) => !text || Number.isFinite(Date.parse(text))),
   lan: boolean().default(false),
   collect: boolean().default(true),
 }).test(
@@ -55,11 +56,14 @@ const schema = object({
 );
 
 function validate(flags: Flags, env: NodeJS.ProcessEnv) {
-  const { port, dataDir, ...rest } = flags;
+  const { port, dataDir, now, lan, collect } = flags;
   const given = [...Object.entries(env), ['PORT', port], ['ARTS_DATA_DIR', dataDir]];
   const filled = given.filter(([, value]) => value !== undefined && value !== '');
   try {
-    return schema.validateSync({ ...Object.fromEntries(filled), ...rest }, { stripUnknown: true });
+    return schema.validateSync(
+      { ...Object.fromEntries(filled), now, lan, collect },
+      { stripUnknown: true },
+    );
   } catch (error) {
     throw error instanceof ValidationError ? new OperatorError(error.message) : error;
   }

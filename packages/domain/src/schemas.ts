@@ -12,7 +12,10 @@ export const idSchema = string()
 
 const ids = array(idSchema).required().max(1000);
 const categories = array(string().required().oneOf(CATEGORIES)).required().max(CATEGORIES.length);
-const instant = string().required().datetime({ allowOffset: true });
+const instant = string()
+  .required()
+  .datetime({ allowOffset: true })
+  .test('real', '${path} must be a real time', (text) => !text || !Number.isNaN(Date.parse(text)));
 const clockTime = string()
   .required()
   .matches(/^([01]\d|2[0-3]):[0-5]\d$/, '${path} must be a time such as 22:00');

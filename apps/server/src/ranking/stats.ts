@@ -6,7 +6,7 @@ import type { CrowdCounts } from './crowd';
 
 /** Rarity is judged among what is still to come, and appeal by every event that was reacted to. */
 export function statsOf(
-  { events }: Contents,
+  { events, aliases }: Contents,
   crowd: CrowdCounts,
   today: CalendarDate,
 ): RankingStats {
@@ -14,7 +14,7 @@ export function statsOf(
     .filter(({ event, lastDate }) => event.status === 'active' && lastDate >= today)
     .map(({ event }) => event);
   const totals = [...crowd].flatMap(([id, counts]) => {
-    const event = events.get(id)?.event;
+    const event = events.get(aliases.get(id) ?? id)?.event;
     return event ? [{ event, ...counts }] : [];
   });
   return buildRankingStats(coming, totals);
