@@ -1,0 +1,31 @@
+import type { Category } from '@arts-events/domain/records';
+import type { Catalog, Source } from '../catalog/catalog';
+import { classify } from '../classify/classify';
+import type { Listing } from '../listing';
+import { cleanListing } from '../normalize/clean';
+import { createPlacer } from '../place/place';
+
+/** A listing that is cleaned, placed and classified. */
+export interface Prepared {
+  listing: Listing;
+  venueId: string;
+  category: Category;
+  tags: string[];
+  performers: string[];
+  isFree: boolean;
+}
+
+/** Answers null for what is skipped, online, at no venue of the catalog, or not an arts event. */
+export type Preparer = (listing: Listing, source: Source) => Prepared | null;
+
+export function createPreparer(catalog: Pick<Catalog, 'venues'>): Preparer {
+  const place = createPlacer(catalog);
+  return (published, source) => {
+    const listing = cleanListing(published);
+    const isSkipped = [published, listing].some(({ title }) => source.skipTitles?.test(title));
+    const venue = listing.title && !isSkipped ? place(listing, source) : null;
+    if (!venue) return null;
+    const { category, ...found } = classify(listing, venue, { isMixed: source.isMixed });
+    return category === 'not-arts' ? null : { listing, venueId: venue.id, category, ...found };
+  };
+}

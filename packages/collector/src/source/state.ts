@@ -1,0 +1,37 @@
+import type { Instant } from '@arts-events/domain/records';
+import type { Source } from '../catalog/catalog';
+import { digestOf } from '../digest';
+import type { Validators } from '../fetch/network';
+import type { Health } from '../health/health';
+
+export interface Feed {
+  url: string;
+  reader: string | null;
+}
+
+/** Enough of a listing page to know it again without reading it. */
+export interface PageMemory {
+  url: string;
+  validators: Validators;
+  digest: string;
+  readAt: Instant;
+  reader: string;
+  nextUrl?: string;
+  listingIds: string[];
+  problems: string[];
+}
+
+/** What is remembered of a source between checks, beside its listings. */
+export interface SourceState {
+  /** Of the catalog's entry: when that changes, the source is read afresh. */
+  entryDigest: string;
+  /** The feed that discovery found. */
+  discovered: Feed | null;
+  /** The feed that was last read, and the reader that read it. */
+  lastRead: Feed | null;
+  pages: PageMemory[];
+  health: Health;
+}
+
+export const entryDigestOf = ({ url, reader, evidence, homeVenueId }: Source): string =>
+  digestOf(JSON.stringify([url, reader, evidence === 'discovered', homeVenueId]));
