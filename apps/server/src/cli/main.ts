@@ -2,14 +2,26 @@ import { Command } from 'commander';
 import { isOutage } from '../db/outage';
 import { codeOf } from '../errors';
 import { backupCommand } from './backup';
+import { collectCommand } from './collect';
+import { demoCommand } from './demo';
+import { readCommand } from './read';
 import { serveCommand } from './serve';
+import { sourcesCommand } from './sources';
 import { workerCommand } from './worker';
 
 const program = new Command('arts-events').description(
   'Collects arts events and serves them to the app',
 );
 
-const COMMANDS: Command[] = [serveCommand, workerCommand, backupCommand];
+const COMMANDS: Command[] = [
+  serveCommand,
+  demoCommand,
+  collectCommand,
+  readCommand,
+  sourcesCommand,
+  workerCommand,
+  backupCommand,
+];
 
 function lineFor(error: unknown): string {
   const message = (error instanceof Error && error.message) || codeOf(error) || String(error);

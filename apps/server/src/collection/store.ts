@@ -1,23 +1,9 @@
 /** What the rest of the server reads of the collected events. */
-import type { ArtsEvent, CalendarDate, Instant } from '@arts-events/domain/records';
+import type { EventWrite } from '@arts-events/collector/merge/plan';
+import type { ArtsEvent, Instant } from '@arts-events/domain/records';
 import { lastDateOf } from '@arts-events/domain/schedule';
 import type { Database } from '../db/database';
 import { inBatches } from './batches';
-
-export interface EventChanges {
-  revision: number;
-  /** Of every status. */
-  events: ArtsEvent[];
-  /** Each `id` is gone, and lives on as `eventId`. */
-  aliases: { id: string; eventId: string }[];
-}
-
-export interface EventWrite {
-  event: ArtsEvent;
-  anchors: string[];
-  /** Applies only if the event is new. */
-  announcedAt: Instant | null;
-}
 
 export const parseEvent = (row: { record: string }) => JSON.parse(row.record) as ArtsEvent;
 
@@ -25,30 +11,6 @@ export const parseEvent = (row: { record: string }) => JSON.parse(row.record) as
 export async function readRevision(db: Database): Promise<number> {
   const row = await db.selectFrom('publication').select('revision').executeTakeFirstOrThrow();
   return row.revision;
-}
-
-/**
- * What was written after `sinceRevision`. A first load passes 0, and `notBefore` to leave out events
- * whose last day is earlier. A write made meanwhile may come twice, but is never missed.
- */
-export async function readEventChanges(
-  db: Database,
-  sinceRevision: number,
-  notBefore: CalendarDate = '',
-): Promise<EventChanges> {
-  const revision = await readRevision(db);
-  const rows = await db
-    .selectFrom('events')
-    .select('record')
-    .where('revision', '>', sinceRevision)
-    .where('last_date', '>=', notBefore)
-    .execute();
-  const aliases = await db
-    .selectFrom('event_aliases')
-    .select(['id', 'event_id as eventId'])
-    .where('revision', '>', sinceRevision)
-    .execute();
-  return { revision, events: rows.map(parseEvent), aliases };
 }
 
 /** Events of any date and status, keyed by the id asked for. A merged id gives its successor. */
@@ -72,34 +34,20 @@ export async function findEvents(db: Database, ids: string[]): Promise<Map<strin
   return found;
 }
 
-/** Events that became news at or after `since`, oldest first. Only these may cause an alert. */
-export async function readAnnouncedEvents(
-  db: Database,
-  since: Instant,
-): Promise<{ event: ArtsEvent; announcedAt: Instant }[]> {
-  const rows = await db
-    .selectFrom('events')
-    .select(['record', 'announced_at'])
-    .where('announced_at', '>=', since)
-    .orderBy('announced_at')
-    .$narrowType<{ announced_at: Instant }>()
-    .execute();
-  return rows.map((row) => ({ event: parseEvent(row), announcedAt: row.announced_at }));
-}
-
 /** Must run in the transaction that raised the revision to `revision`. */
 export async function writeEvents(db: Database, writes: EventWrite[], revision: number) {
   if (writes.length === 0) return;
   await db
     .insertInto('events')
     .values(
-      writes.map(({ event, anchors, announcedAt }) => ({
+      writes.map(({ event, anchors, image, announcedAt }) => ({
         id: event.id,
         revision,
         last_date: lastDateOf(event),
         announced_at: announcedAt,
         record: JSON.stringify(event),
         anchors: JSON.stringify(anchors),
+        image: image && JSON.stringify(image),
       })),
     )
     .onConflict((conflict) =>
@@ -108,6 +56,7 @@ export async function writeEvents(db: Database, writes: EventWrite[], revision: 
         last_date: ref('excluded.last_date'),
         record: ref('excluded.record'),
         anchors: ref('excluded.anchors'),
+        image: ref('excluded.image'),
       })),
     )
     .execute();
@@ -126,7 +75,13 @@ export async function saveEvents(
       .returning('revision')
       .executeTakeFirstOrThrow();
     for (const batch of inBatches(events)) {
-      const writes = batch.map((event) => ({ event, anchors: [], announcedAt }));
+      const writes = batch.map((event) => ({
+        event,
+        anchors: [],
+        image: null,
+        announcedAt,
+        mergedIds: [],
+      }));
       await writeEvents(transaction, writes, revision);
     }
   });

@@ -12,6 +12,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('announced_at', 'text')
     .addColumn('record', 'text', required)
     .addColumn('anchors', 'text', required)
+    .addColumn('image', 'text')
     .execute();
   for (const column of ['revision', 'last_date', 'announced_at']) {
     await db.schema.createIndex(`events_by_${column}`).on('events').column(column).execute();
@@ -35,11 +36,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createTable('sources')
     .addColumn('id', 'text', key)
-    .addColumn('checked_at', 'text')
-    .addColumn('next_check_at', 'text')
-    .addColumn('lease_holder', 'text')
-    .addColumn('lease_until', 'text')
-    .addColumn('state', 'text')
+    .addColumn('health', 'text', required)
+    .addColumn('entry_digest', 'text', required)
+    .addColumn('feed', 'text', required)
     .execute();
 
   // SQLite keeps bytes as they are in a column of any type, so PostgreSQL's name serves both.

@@ -11,6 +11,8 @@ interface EventsTable {
   record: string;
   /** A JSON list of the showings that it was made from, by which its id survives edits. */
   anchors: string;
+  /** An ImageSource, as JSON: the picture that it has or waits for. */
+  image: string | null;
 }
 
 /** An event that was merged into another. `event_id` is never itself an alias. */
@@ -27,14 +29,14 @@ interface ListingsTable {
   record: string;
 }
 
+/** A source that has been checked. Its SourceState is split, so that health is cheap to read. */
 interface SourcesTable {
   id: string;
-  checked_at: Instant | null;
-  next_check_at: Instant | null;
-  lease_holder: string | null;
-  lease_until: Instant | null;
-  /** A SourceState, as JSON. Null until the first check ends. */
-  state: string | null;
+  entry_digest: string;
+  /** A Health, as JSON. */
+  health: string;
+  /** What is remembered of its feed and pages, as JSON. */
+  feed: string;
 }
 
 interface ImagesTable {
