@@ -27,7 +27,7 @@ const LETTERS: Partial<Record<Token['kind'], string>> = {
   figures: 'F',
   year: 'Y',
 };
-const DAY_SHAPE = /^(?:W?(?:MN|NM|F)|MWN|NWM|WN(?=$|[^M]))Y?(?:W(?![MNF]))?/;
+const DAY_SHAPE = /^(?:W?(?:MN|NM|F)|MWN|NWM|WN(?!M)|NW$)Y?(?:W(?![MNF]))?/;
 const LONGEST_SHAPE = 6;
 
 export const isCue = (part: Part | undefined, ...cues: Of<'cue'>['cue'][]): boolean =>
@@ -105,6 +105,9 @@ function matchDay(tokens: Token[], at: number, isDayFirst: boolean) {
   // In "Stage 2 May 17", and in "Oct 3, 4, Nov 7", the month belongs to the number after it.
   if (/^NMN(?!M)/.test(letters) && !isDayFirst) return null;
   if (letters.startsWith('NM') && tokens[at + 1]?.kind === 'comma') return null;
+  // "1st Friday" is a rule, not the first of the month.
+  if (letters === 'NW' && near.some(({ token }) => token.kind === 'number' && token.isOrdinal))
+    return null;
   const taken = near.slice(0, DAY_SHAPE.exec(letters)?.[0].length ?? 0);
   const [first, last] = [taken[0], taken.at(-1)];
   const day = dayOf(

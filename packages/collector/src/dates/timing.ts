@@ -34,9 +34,16 @@ function endOf({ date, time }: Showing, isAllDay: boolean, zone: string): Date |
   return zonedInstant(time.end > time.start ? date : addDays(date, 1), time.end, zone);
 }
 
+/** A time in the small hours after an evening's is when it ends, though no dash says so. */
+function withoutClosingTimes(showings: Showing[]): Showing[] {
+  const isNight = ({ time }: Showing) => time !== undefined && time.start < SMALL_HOURS_END;
+  const evenings = new Set(showings.filter((one) => !isNight(one)).map(({ date }) => date));
+  return showings.filter((one) => !isNight(one) || !evenings.has(addDays(one.date, -1)));
+}
+
 /** Where only some days have a time, the others are left out rather than shown at midnight. */
 function timingOfShowings(all: Showing[], isAllDay: boolean, zone: string): Timing | null {
-  const timed = all.filter(({ time }) => time);
+  const timed = withoutClosingTimes(all.filter(({ time }) => time));
   const byStart = new Map(
     (timed.length > 0 ? timed : all)
       .slice(0, MOST_OCCURRENCES)

@@ -11,7 +11,7 @@ export type Meaning =
   | { kind: 'figures'; first: number; second: number; year?: number; isIso?: true; isDotted?: true }
   | { kind: 'time'; hour: number; minute: number; half?: 'am' | 'pm'; isPadded: boolean }
   | { kind: 'cue'; cue: Cue }
-  | { kind: 'dash' | 'and' | 'comma' | 'filler' | 'price' | 'word' };
+  | { kind: 'dash' | 'and' | 'comma' | 'filler' | 'price' | 'digits' | 'word' };
 
 export type Token = Meaning & { start: number; end: number };
 
@@ -65,7 +65,7 @@ const PATTERN = new RegExp(
     String.raw`(?<time>\d\d?(?:[:.]\d\d(?::\d\d)?)?${HALF}|\d\d?:\d\d(?::\d\d)?(?!\d))`,
     String.raw`(?<figures>\d\d?(?<mark>[/.-])\d\d?\k<mark>(?:\d{4}|(?<!-)\d\d)|\d\d?[/.]\d\d?)(?![\d%]|:\d)`,
     String.raw`(?<year>(?:19|20)\d\d|['’][2-3]\d)(?![\p{L}\d])`,
-    String.raw`(?<number>\d\d?(?:st|nd|rd|th)?)(?![\p{L}\d+%])`,
+    String.raw`(?<number>\d\d?(?:st|nd|rd|th)?)(?![\p{L}\d+%]|\/$)`,
     String.raw`(?<allDay>all[ -]day\b)`,
     String.raw`(?<word>\p{L}+(?:['’]\p{L}+)?|\d[\p{L}\d]*)`,
     String.raw`(?<dash>[-‐‑‒–—―−~→]+)`,
@@ -93,6 +93,7 @@ function figuresOf(text: string): Meaning {
 }
 
 function meaningOf(text: string, groups: Record<string, string | undefined>): Meaning {
+  if (groups.word && /^\d+$/.test(text)) return { kind: 'digits' };
   if (groups.word) return WORDS.get(text.toLowerCase()) ?? { kind: 'word' };
   if (groups.number) return { kind: 'number', value: parseInt(text), isOrdinal: /\D/.test(text) };
   if (groups.time) return timeOf(text);

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@arts-events/domain/records';
-import { DAY_MS, instantOf } from '@arts-events/domain/time';
+import { DAY_MS, daysBetween, instantOf } from '@arts-events/domain/time';
 import type { FullDay, Period } from './phrase';
 
 export interface SettledDays {
@@ -19,6 +19,8 @@ const FORTNIGHT_DAYS = 14;
 /** A weekday that fits only a list starting further ahead than this is a misprint. */
 const FURTHEST_START_DAYS = 330;
 const YEAR_DAYS = 365;
+/** Nobody lists a day this far off without its year: the list's order has misled. */
+const FURTHEST_GUESS_DAYS = 2.5 * YEAR_DAYS;
 
 const dayNumber = ({ month, day }: FullDay, year: number): number =>
   Date.UTC(year, month - 1, day) / DAY_MS;
@@ -137,6 +139,7 @@ export function settleYears(periods: Period[], today: CalendarDate): Map<Period,
       const year = yearOf(entry, firstYear, today);
       const [from, to] = [dateOf(entry.first, year), dateOf(entry.last, year + entry.years)];
       if (!from || !to || to < from) continue;
+      if (!entry.statedYear && daysBetween(today, from) > FURTHEST_GUESS_DAYS) continue;
       settled.set(entry.period, { from: entry.period.from && from, to: entry.period.to && to });
     }
   }

@@ -1,3 +1,5 @@
+import type { CalendarDate } from '@arts-events/domain/records';
+import { isCalendarDate } from '@arts-events/domain/time';
 import { type AnyNode, type Element, isTag, isText } from 'domhandler';
 
 /** An element as the general reader sees it: what it is, and what it inherits from those around it. */
@@ -18,8 +20,8 @@ export interface Box {
   /** Its children are a row of labels, as a card made of spans is, not a sentence. */
   isRow: boolean;
   href?: string;
-  /** A date that the markup holds in an attribute. */
-  stamp?: string;
+  /** A date that the markup holds in an attribute, and the depth of the element that has it. */
+  stamp?: { date: CalendarDate; depth: number };
 }
 
 const names = (list: string) => new Set(list.split(' '));
@@ -32,7 +34,7 @@ const INLINE = names(
 );
 const TEXT_BLOCKS = names('p h1 h2 h3 h4 h5 h6 b strong em i font');
 const UNREAD_NAME =
-  /(?:^|\s)(?:comments?(?:-list|-area)?|commentlist|breadcrumbs?|site-footer|material-(?:icons|symbols)\S*)(?:\s|$)/;
+  /(?:^|\s)(?:comments?(?:-list|-area)?|commentlist|breadcrumbs?|site-footer|w-condition-invisible|material-(?:icons|symbols)\S*)(?:\s|$)/;
 const HINTED_WRAPPERS = 3;
 const DEEPEST = 200;
 
@@ -64,9 +66,14 @@ function extendPath(path: number, name: string): number {
   );
 }
 
-function stampOf({ attribs }: Element): string | undefined {
-  const value = attribs.datetime ?? attribs['data-date'] ?? attribs['data-day'] ?? '';
-  return /^\d{4}-\d\d-\d\d(?![^Z]*Z)/.exec(value.slice(0, 30))?.[0];
+/** An instant in UTC may fall on another day than the local one, so it is passed over. */
+function stampOf({ attribs }: Element, depth: number): Box['stamp'] {
+  const value = attribs.datetime ?? attribs['data-date'] ?? attribs['data-day'] ?? attribs.id ?? '';
+  const date = /(?<![a-z\d])(20\d\d)-?(\d\d)-?(\d\d)(?!\d|[^Z]*Z)/
+    .exec(value.slice(0, 40))
+    ?.slice(1)
+    .join('-');
+  return date && isCalendarDate(date) ? { date, depth } : undefined;
 }
 
 const wordsOfNames = (text: string): string =>
@@ -86,8 +93,9 @@ export function boxOf(element: Element, parent: Box): Box {
   const firstClass = /^[^\s\d]*/.exec(className)?.[0];
   const mayBeRow = !TEXT_BLOCKS.has(name) && (!isInline || parent.isRow);
   const isClassedRow = children.filter((child) => isTag(child) && child.attribs.class).length > 1;
+  const depth = Math.min(DEEPEST, parent.depth + (isApart ? 1 : 0));
   return {
-    depth: Math.min(DEEPEST, parent.depth + (isApart ? 1 : 0)),
+    depth,
     path: isInline ? parent.path : extendPath(parent.path, name),
     look: firstClass ? `${firstClass} ${parent.look.split(' ')[0]}` : parent.look,
     hints: [
@@ -104,6 +112,6 @@ export function boxOf(element: Element, parent: Box): Box {
     isApart,
     isRow: (mayBeRow || (isClassedRow && !heading)) && !children.some(hasOwnWords),
     href: name === 'a' ? attribs.href : parent.href,
-    stamp: stampOf(element) ?? parent.stamp,
+    stamp: stampOf(element, depth) ?? parent.stamp,
   };
 }

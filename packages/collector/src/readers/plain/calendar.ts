@@ -2,7 +2,7 @@ import type { CalendarDate } from '@arts-events/domain/records';
 import { addDays } from '@arts-events/domain/time';
 import { type DayPart, isDash, type Part } from '../../dates/parts';
 import { isFullDay } from '../../dates/phrase';
-import { isHinted, type Line, lineWith } from './line';
+import { isHinted, type Line, lineWith, splitAt } from './line';
 
 interface Month {
   month: number;
@@ -53,7 +53,7 @@ function withKnownDay(line: Line, following: Line[], today: CalendarDate): Line 
     return lineWith(line, [dayOn(addDays(today, ahead), first), ...line.parts.slice(1)]);
   }
   if (!line.box.stamp) return line;
-  const stamped = dayOn(line.box.stamp, first);
+  const stamped = dayOn(line.box.stamp.date, first);
   if (bareNumberOf(line) === stamped.day)
     return isFilled(line, following[0]) ? lineWith(line, [stamped]) : line;
   const isStamped = (part: Part): part is DayPart =>
@@ -105,6 +105,11 @@ function cellDays(section: Line[], heading: Month): Map<Line, DayPart> {
   return days;
 }
 
+const fitsWeekday = ({ day, weekday }: DayPart, { month, year }: Month): boolean =>
+  !year ||
+  weekday === undefined ||
+  new Date(Date.UTC(year, month - 1, day)).getUTCDay() === weekday;
+
 /** "Fri 3" takes the heading's month, and the end of "Fri 30 - Sun 1" the next. */
 function inMonth(parts: Part[], heading: Month): Part[] {
   const [first] = parts;
@@ -113,7 +118,9 @@ function inMonth(parts: Part[], heading: Month): Part[] {
     if (part.kind !== 'day') return part;
     if (part.month === heading.month) return { ...part, year: part.year ?? heading.year };
     if (part.month || first?.kind !== 'day') return part;
-    return { ...part, ...shifted(heading, part.day < first.day ? 1 : 0) };
+    const shifts = part.day < first.day ? [1] : [0, part.day > LATE_IN_MONTH ? -1 : 1];
+    const month = shifts.map((by) => shifted(heading, by)).find((one) => fitsWeekday(part, one));
+    return { ...part, ...month };
   });
 }
 
@@ -129,6 +136,25 @@ function underMonth(section: Line[], heading: Month | undefined): Line[] {
   });
 }
 
+/** A day's panel of showtimes may name its day only in an attribute, its tab being elsewhere. */
+function withPanelHeadings(lines: Line[]): Line[] {
+  return splitAt(lines, (line, previous) => line.box.stamp !== previous.box.stamp).flatMap(
+    (panel) => {
+      const [first] = panel;
+      const stamp = first?.box.stamp;
+      const isUndated = panel.some(({ isTime }) => isTime) && !panel.some(({ isDate }) => isDate);
+      if (!first || !stamp || !isUndated || panel.every(({ words }) => words === 0)) return panel;
+      const day = dayOn(stamp.date, { start: 0, end: stamp.date.length });
+      const heading = lineWith({ ...first, text: stamp.date, stressed: [], href: undefined }, [
+        day,
+      ]);
+      const rest = panel.slice(1);
+      const gap = rest.reduce((least, line) => Math.min(least, line.gap), stamp.depth);
+      return [heading, { ...first, gap }, ...rest];
+    },
+  );
+}
+
 /** Completes days from what stands around them: month headings, grids and date attributes. */
 export function completeDays(lines: Line[], today: CalendarDate): Line[] {
   const sections: { heading?: Month; lines: Line[] }[] = [{ lines: [] }];
@@ -141,5 +167,7 @@ export function completeDays(lines: Line[], today: CalendarDate): Line[] {
       .at(-1)
       ?.lines.push(withKnownDay(line, lines.slice(at + 1, at + SHOWTIME_LINES), today));
   }
-  return sections.flatMap((section) => underMonth(section.lines, section.heading));
+  return withPanelHeadings(
+    sections.flatMap((section) => underMonth(section.lines, section.heading)),
+  );
 }

@@ -11,7 +11,12 @@ export interface Entry {
   headingAt?: number;
 }
 
+/** An entry as the markup bounds it, which parts from its neighbours at `depth`. */
+export type Card = Entry & { depth: number };
+
 export const FURTHEST_DATE_LINES = 14;
+/** A film's showtimes come after its synopsis and credits. */
+const FURTHEST_SHOWTIME_LINES = 40;
 const LONGEST_TRAIL_LINES = 60;
 
 /** The lines around `at` that hold together more closely than `depth`. */
@@ -38,7 +43,8 @@ export function nearestDate(
 }
 
 export const hasDate = (lines: Line[], entry: Entry): boolean =>
-  nearestDate(lines, entry) !== undefined;
+  (nearestDate(lines, entry) ??
+    nearestDate(lines, entry, FURTHEST_SHOWTIME_LINES, ({ words }) => words === 0)) !== undefined;
 
 const gapsBefore = (lines: Line[], titles: Title[]): number[] =>
   titles.map(({ at }, index) =>
@@ -63,13 +69,13 @@ function joinBills(lines: Line[], titles: Title[]): Title[] {
 }
 
 /** Each title's card: the largest element that holds no other title of the family. */
-export function cardsOf(lines: Line[], family: Title[]): Entry[] {
+export function cardsOf(lines: Line[], family: Title[]): Card[] {
   const titles = joinBills(lines, family);
   const gaps = gapsBefore(lines, titles);
-  return titles.map((title, index) => ({
-    title,
-    ...reach(lines, title.at, Math.max(gaps[index] ?? -1, gaps[index + 1] ?? -1)),
-  }));
+  return titles.map((title, index) => {
+    const depth = Math.max(gaps[index] ?? -1, gaps[index + 1] ?? -1);
+    return { title, depth: Math.floor(depth), ...reach(lines, title.at, depth) };
+  });
 }
 
 /** Takes in the loose lines after a card, up to line `end`, a stop, or a gap wider than `depth`. */

@@ -1,14 +1,33 @@
+import { isFullDay } from '../../dates/phrase';
 import { type Entry, hasDate } from './cards';
 import { entriesOf, isPageTitle, SMALLEST_LIST } from './entries';
 import { familiesOf, isMarked, weightOfTitles } from './families';
 import type { Line } from './line';
+import { isSetAsTitle } from './titles';
 
 /** On one event's page, its main heading outweighs a subheading that stands nearer the date. */
 const PAGE_TITLE_WEIGHT = 6;
 
-function weightOf(entries: Entry[]): number {
+/** A title whose dates all share their lines with other text is more likely the heading over those lines. */
+const BORROWED_DATE_SHARE = 0.4;
+
+function hasOwnDay(lines: Line[], entry: Entry): boolean {
+  const isPlain = (line: Line) =>
+    line === entry.title.line || (line.words <= 2 && line.parts.some(isFullDay));
+  return (
+    entry.headingAt !== undefined ||
+    lines.slice(entry.first, entry.last + 1).some((line) => line.isDate && isPlain(line))
+  );
+}
+
+function weightOf(lines: Line[], entries: Entry[]): number {
   const isEventPage = entries.length === 1 && entries.every(isPageTitle);
-  return weightOfTitles(entries.map(({ title }) => title)) + (isEventPage ? PAGE_TITLE_WEIGHT : 0);
+  const isOwn = entries.filter((entry) => hasOwnDay(lines, entry)).length >= entries.length / 2;
+  const share = isOwn ? 1 : BORROWED_DATE_SHARE;
+  return (
+    share * weightOfTitles(entries.map(({ title }) => title)) +
+    (isEventPage ? PAGE_TITLE_WEIGHT : 0)
+  );
 }
 
 /** What is left of an entry beside the lines that better lists have taken, if it still has its date. */
@@ -29,7 +48,7 @@ function remainderOf(lines: Line[], entry: Entry, isTaken: Uint8Array): Entry[] 
 export function chooseLists(lines: Line[]): Entry[][] {
   const candidates = familiesOf(lines)
     .map((family) => entriesOf(lines, family))
-    .map((entries) => ({ entries, weight: weightOf(entries) }))
+    .map((entries) => ({ entries, weight: weightOf(lines, entries) }))
     .sort((a, b) => b.weight - a.weight);
   const isTaken = new Uint8Array(lines.length);
   const lists: Entry[][] = [];
@@ -38,7 +57,9 @@ export function chooseLists(lines: Line[]): Entry[][] {
     const titles = entries.map(({ title }) => title);
     const isList = new Set(titles.map(({ text }) => text)).size >= SMALLEST_LIST;
     const isRemnant = entries.length < candidate.entries.length / 2;
-    if (!isMarked(titles) && (!isList || isRemnant)) continue;
+    const isVouched =
+      titles.length >= SMALLEST_LIST ? isMarked(titles) : titles.every(isSetAsTitle);
+    if (titles.length === 0 || (!isVouched && (!isList || isRemnant))) continue;
     for (const { first, last } of entries) isTaken.fill(1, first, last + 1);
     lists.push(entries);
   }

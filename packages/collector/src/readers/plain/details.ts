@@ -83,3 +83,12 @@ function priceIn({ text, parts, isDate, isTime }: Line): string | undefined {
   if (prices.length === 0) return FREE.test(text) ? text : undefined;
   return isDate || isTime ? text.slice(prices[0]?.start, prices.at(-1)?.end) : text;
 }
+
+/** A badge that every card has is one that a style sheet hides until it applies. */
+export function withoutHiddenBadges(list: Listing[]): Listing[] {
+  const hidden = (['isCancelled', 'isSoldOut'] as const).filter(
+    (badge) => list.length > 1 && list.every((listing) => listing[badge]),
+  );
+  const cleared = Object.fromEntries(hidden.map((badge) => [badge, undefined]));
+  return list.map((listing) => ({ ...listing, ...cleared }));
+}

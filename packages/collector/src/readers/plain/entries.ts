@@ -1,4 +1,5 @@
 import {
+  type Card,
   cardsOf,
   type Entry,
   FURTHEST_DATE_LINES,
@@ -42,19 +43,11 @@ function loneCard(lines: Line[], card: Entry): Entry[] {
   ];
 }
 
-function aboveDates(lines: Line[], cards: Entry[]): Entry[] {
+function aboveDates(lines: Line[], cards: Card[]): Entry[] {
   return cards
     .map((card, index) => {
-      const [end, depth] = [
-        cards[index + 1]?.first ?? lines.length,
-        Math.floor(lines[card.last + 1]?.gap ?? 0),
-      ];
-      const isListEnd =
-        depth < gapBetween(lines, cards[index - 1]?.last ?? 0, card.first) - 1 &&
-        end > card.last + FURTHEST_DATE_LINES;
-      return hasDate(lines, card) || (isListEnd && card.last > card.first)
-        ? card
-        : withTrail(lines, card, { end, depth });
+      const end = cards[index + 1]?.first ?? lines.length;
+      return hasDate(lines, card) ? card : withTrail(lines, card, { end, depth: card.depth });
     })
     .filter((entry) => hasDate(lines, entry));
 }

@@ -1,6 +1,6 @@
 import { isDash } from '../../dates/parts';
 import { phraseOf } from '../../dates/phrase';
-import { isHinted, type Line, readLine } from './line';
+import { isHinted, type Line, readLine, splitAt } from './line';
 
 const MOST_FRAGMENTS = 10;
 const END_HINT = /\b(?:end|until)\b/;
@@ -34,17 +34,6 @@ function joined(run: Line[], isDayFirst: boolean): Line | null {
 
 const isWeekdayAndDay = ({ parts }: Line): boolean =>
   parts.length === 1 && parts[0]?.kind === 'day';
-
-function splitAt(run: Line[], isCut: (line: Line, previous: Line) => boolean): Line[][] {
-  const groups: Line[][] = [];
-  for (const line of run) {
-    const group = groups.at(-1);
-    const previous = group?.at(-1);
-    if (group && previous && !isCut(line, previous)) group.push(line);
-    else groups.push([line]);
-  }
-  return groups;
-}
 
 function joinRun(run: Line[], isDayFirst: boolean): Line[] {
   if (run.length < 2) return run;

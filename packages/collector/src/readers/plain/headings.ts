@@ -1,4 +1,5 @@
-import { type Entry, FURTHEST_DATE_LINES, hasDate, reach, withTrail } from './cards';
+import { isFullDay } from '../../dates/phrase';
+import { type Card, type Entry, FURTHEST_DATE_LINES, hasDate, reach, withTrail } from './cards';
 import { gapBetween, hasTime, LABEL_WORDS, type Line } from './line';
 
 /** Dates this far outside a list's first or last card still count as its own. */
@@ -38,6 +39,18 @@ interface Heading {
   at: number;
   /** It dates what follows until a wider gap than this. */
   depth: number;
+  isInRow?: boolean;
+}
+
+const isTimed = (lines: Line[], { first, last }: Entry): boolean =>
+  lines.slice(first, last + 1).some(({ isTime }) => isTime);
+
+/** A table often gives the date only in a day's first row. */
+function rowHeadingOf(lines: Line[], { first, depth }: Card): Heading | undefined {
+  const line = lines[first];
+  const isBareDay =
+    line?.isDate && line.words === 0 && line.parts.filter(isFullDay).length === 1 && !hasTime(line);
+  return isBareDay ? { at: first, depth, isInRow: true } : undefined;
 }
 
 /** A date that is boxed with other text belongs to that text, not to the cards after it. */
@@ -56,32 +69,32 @@ function headingOver(lines: Line[], at: number, card: Entry): Heading | undefine
  */
 function withoutSubheadings(lines: Line[], entries: Entry[]): Entry[] {
   const dates = new Set(entries.map(({ headingAt, title }) => headingAt ?? title.at));
-  const isTimed = ({ first, last }: Entry) =>
-    lines.slice(first, last + 1).some((line) => line.isTime && hasTime(line));
-  const isSchedule = entries.filter(isTimed).length > entries.length / 2;
+
+  const isSchedule = entries.filter((entry) => isTimed(lines, entry)).length > entries.length / 2;
   return dates.size >= Math.min(3, entries.length) || isSchedule
     ? entries
     : entries.filter(({ headingAt }) => headingAt === undefined);
 }
 
 /** Dates the cards that have no date of their own by the one above them. */
-export function underHeadings(lines: Line[], cards: Entry[]): Entry[] {
+export function underHeadings(lines: Line[], cards: Card[]): Entry[] {
   const isAfterTime = ({ first }: Entry) => lines[first - 1]?.isTime === true;
   const isAfterDate = ({ first }: Entry) => lines[first - 1]?.isDate === true;
   const doTimesLead =
     cards.filter(isAfterTime).length > cards.length / 2 && !cards.some(isAfterDate);
   const isStop = (line: Line) => line.isDate || (doTimesLead && line.isTime);
   let heading: Heading | undefined;
-  const entries = cards.flatMap((card, index) => {
+  const entries = cards.flatMap((card, index): Entry[] => {
     const previous = cards[index - 1];
     const at = looseDates(lines, previous ? previous.last + 1 : 0, card.first - 1).at(-1);
     if (at !== undefined) heading = headingOver(lines, at, card);
     else if (heading && gapBetween(lines, previous?.last ?? 0, card.first) < heading.depth)
       heading = undefined;
     if (hasDate(lines, card)) {
-      heading = undefined;
+      heading = rowHeadingOf(lines, card);
       return [card];
     }
+    if (heading?.isInRow && !isTimed(lines, card)) heading = undefined;
     if (!heading) return [];
     const depth = Math.max(heading.depth, Math.floor(lines[card.last + 1]?.gap ?? 0));
     const entry = withTrail(lines, card, {

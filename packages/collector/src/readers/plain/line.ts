@@ -89,3 +89,14 @@ export function gapBetween(lines: Line[], from: number, to: number): number {
   for (let at = from + 1; at <= to; at += 1) gap = Math.min(gap, lines[at]?.gap ?? -1);
   return gap;
 }
+
+export function splitAt(lines: Line[], isCut: (line: Line, previous: Line) => boolean): Line[][] {
+  const groups: Line[][] = [];
+  for (const line of lines) {
+    const group = groups.at(-1);
+    const previous = group?.at(-1);
+    if (group && previous && !isCut(line, previous)) group.push(line);
+    else groups.push([line]);
+  }
+  return groups;
+}

@@ -7,7 +7,7 @@ import type { Listing } from '../../listing';
 import type { ReadContext, Reading } from '../reader';
 import { completeDays } from './calendar';
 import { chooseLists } from './choose';
-import { detailsOf, indexOrnaments } from './details';
+import { detailsOf, indexOrnaments, withoutHiddenBadges } from './details';
 import { flatten, type TextLine } from './flatten';
 import { joinFragments } from './fragments';
 import { type Line, readLine } from './line';
@@ -53,12 +53,13 @@ export function readPlainPage(
   const listings = chooseLists(lines).flatMap((entries) => {
     const phrases = entries.map((entry) => whenOf(lines, entry));
     const timings = settlePhrases(phrases, context);
-    return entries.flatMap((entry, at) => {
+    const list = entries.flatMap((entry, at) => {
       const [phrase, timing] = [phrases[at], timings[at]];
       return phrase && timing
         ? [{ title: titleTextOf(entry, phrase), ...timing, ...detailsOf(lines, entry, page) }]
         : [];
     });
+    return withoutHiddenBadges(list);
   });
   const nextUrl = listings.length > 0 ? nextPageOf($, url) : undefined;
   return { listings: withoutRepeats(listings, context.timeZone), nextUrl, problems: [] };

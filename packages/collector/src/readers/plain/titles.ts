@@ -21,7 +21,7 @@ const LONGEST_PLAIN_TITLE = 120;
 
 /** Labels, addresses, introductions and the head of a grid's column. */
 const NO_TITLE =
-  /:$|^\S+[@.](?:\S+\.)?(?:com|org|net|edu)\b\S*$|^(?:about (?:the|this|our)|welcome to) |^(?:mon|tue|wed|thu|fri|sat|sun)$/i;
+  /:$|^\S+[@.](?:\S+\.)?(?:com|org|net|edu)\b\S*$|^(?:about (?:the|this|our)|welcome to|share (?:this|with|on))  |^(?:mon|tue|wed|thu|fri|sat|sun)$/i;
 const TITLE_HINT = /title|headlin|\b(?:name|heading|artist)\b/;
 const DETAIL_HINT =
   /venue|location|address|categor|\b(?:cat|tags?|type|genres?|label|badge|status|price|cost|btn|button|age|date|dates|time|meta|sub|pre|eyebrow|kicker|tagline|presents?|presenter|presented|promoter|support|supporting)\b|subtitle|subhead|desc|excerpt/;
@@ -30,7 +30,7 @@ const DETAIL_HINT =
 const STOCK_WORDS = new Set(
   `a about add additional admission age ages all and at available back book booking buy by calendar cancelled canceled click
   close coming cost current currently date dates day description detail details doors download event events exhibit exhibition exhibitions
-  exhibits export fast featured few filter find for free from full future get google here hide ical ics in info information
+  exhibits export fast featured few film filter find for free from full future get google here hide ical ics in info information
   is join last learn left less limited list listings load location low map month more new next no not now of off on online only open our out outlook
   over page past performance performances play playing please postponed prev previous price prices program programs purchase read register registration
   required reserve results rsvp run runs sale save schedule search season seats see select selling share show showing showings shows showtimes sign sold
@@ -101,8 +101,13 @@ function weightOf(line: Line, text: string, isStressed: boolean): number {
   return marks.reduce((sum, mark) => sum + mark, 1) * doubt;
 }
 
+/** A link alone may be a menu's, so a title outside a list must be set as one. */
+export const isSetAsTitle = ({ line, weight }: Title): boolean =>
+  weight >= MARKED_WEIGHT &&
+  (line.box.heading > 0 || line.box.isBold || line.isDate || isHinted(line, TITLE_HINT, 3));
+
 export function titleOf(line: Line, at: number): Title | null {
-  if (monthHeadingOf(line) && line.words === 0) return null;
+  if ((monthHeadingOf(line) && line.words === 0) || line.href === '/') return null;
   const isShared = line.isDate || line.isTime;
   const isWordless = line.words === 0 && !line.box.heading && !isHinted(line, TITLE_HINT);
   if (isWordless || (isShared && line.words === 0)) return null;

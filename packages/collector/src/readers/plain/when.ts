@@ -48,9 +48,7 @@ function timeLines(own: Line[], titleLine: Line): Line[] {
   const plain = all.filter(
     (line) => line !== titleLine && (line.words <= LABEL_WORDS || line.href !== undefined),
   );
-  const starts = plain.filter(
-    (line) => !isHinted(line, /\b(?:doors?|end)\b/, 1) || isLabelled(line),
-  );
+  const starts = plain.filter((line) => !isHinted(line, /\b(?:doors?|end)\b/) || isLabelled(line));
   const lines = [starts, plain, all.slice(0, 1)].find(({ length }) => length > 0) ?? [];
   const best = lines.find(({ words }) => words === 0) ?? lines[0];
   return lines.filter((line) => line.box.path === best?.box.path || isLabelled(line));
