@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category, type VenueKind } from '@arts-events/domain/records';
 import type { Mention } from './mentions';
-import { SIGNS } from './signs';
+import { OVERRIDING_SIGNS, SIGNS } from './signs';
+import type { Attendance } from './sitting';
 
 export interface CategoryEvidence {
   /** Folded, as are the description and each genre. */
@@ -9,16 +10,17 @@ export interface CategoryEvidence {
   genres: string[];
   titleMentions: Mention[];
   genreMentions: Mention[];
-  /** Categories that something other than wording points to, such as a known performer. */
-  inferred: Category[];
+  /** The category that something other than wording points to, such as a known performer. */
+  inferred: Category | null;
   venueKind: VenueKind | null;
+  attendance: Attendance;
 }
 
 type Scores = Partial<Record<Category, number>>;
 
 /** What a venue puts on when a listing says nothing more. */
 const USUAL: Record<VenueKind, Scores> = {
-  museum: { exhibition: 2, talk: 1, other: 1 },
+  museum: { exhibition: 3, talk: 1, other: 1.25 },
   gallery: { exhibition: 3, other: 1 },
   music: { concert: 4 },
   theater: { theater: 4, concert: 1.5 },
@@ -29,6 +31,8 @@ const USUAL: Record<VenueKind, Scores> = {
 };
 
 const WEIGHT = {
+  overriding: 10,
+  run: 3,
   telling: 6,
   genre: 5,
   inferred: 5,
@@ -62,7 +66,9 @@ function scoreOf(category: Category, evidence: CategoryEvidence): number {
   const { telling, leaning } = SIGNS[category];
   const isOfKind = ({ tag }: Mention) => tag.field.category === category;
   const tests: [boolean, number][] = [
+    [OVERRIDING_SIGNS[category]?.test(title) ?? false, WEIGHT.overriding],
     [telling.test(title), WEIGHT.telling],
+    [category === 'exhibition' && evidence.attendance === 'run', WEIGHT.run],
     [leaning.test(title), WEIGHT.titleLeaning],
     [
       category !== 'exhibition' &&
@@ -74,7 +80,7 @@ function scoreOf(category: Category, evidence: CategoryEvidence): number {
         (category !== 'exhibition' && evidence.genreMentions.some(isOfKind)),
       WEIGHT.genre,
     ],
-    [evidence.inferred.includes(category), WEIGHT.inferred],
+    [evidence.inferred === category, WEIGHT.inferred],
     [telling.test(description.slice(0, LEAD_LENGTH)), WEIGHT.lead],
   ];
   return tests.reduce(
@@ -82,6 +88,10 @@ function scoreOf(category: Category, evidence: CategoryEvidence): number {
     WEIGHT.leaning * leaningWords(description, category),
   );
 }
+
+/** A museum's talks and tours speak of its exhibitions throughout, and are not exhibitions. */
+const isProgram = ({ attendance, title, venueKind }: CategoryEvidence) =>
+  attendance === 'sitting' && venueKind !== 'gallery' && !SIGNS.exhibition.telling.test(title);
 
 /** The likeliest category, and how much of its score the listing earned without its venue. */
 export function chooseCategory(evidence: CategoryEvidence): {
@@ -95,6 +105,7 @@ export function chooseCategory(evidence: CategoryEvidence): {
     total: 0,
   };
   for (const category of ORDER) {
+    if (category === 'exhibition' && isProgram(evidence)) continue;
     const support = scoreOf(category, evidence);
     const total = support + (usual[category] ?? 0);
     if (total > best.total) best = { category, support, total };

@@ -10,23 +10,11 @@ import { lineUpOf, speakersOf } from './line-up';
 import type { ListingText } from './listing-text';
 import { mentionsIn } from './mentions';
 import { isNoEvent, isOtherBusiness } from './not-arts';
+import { attendanceOf, type Timing } from './sitting';
 import { chooseTags } from './tags';
 
-export type Classifiable = Pick<Listing, 'title'> &
-  Partial<
-    Pick<
-      Listing,
-      | 'description'
-      | 'priceText'
-      | 'isFree'
-      | 'genres'
-      | 'performers'
-      | 'startsAt'
-      | 'endsAt'
-      | 'occurrences'
-      | 'timePrecision'
-    >
-  >;
+export type Classifiable = Timing &
+  Pick<Listing, 'title' | 'description' | 'priceText' | 'isFree' | 'genres' | 'performers'>;
 
 export interface ClassifyingVenue {
   name: string;
@@ -59,22 +47,68 @@ function textOf(listing: Classifiable): ListingText {
   };
 }
 
-function performersOf(
-  listing: Classifiable,
-  category: Category,
-  lineUp: string[],
-  title: string,
-): string[] {
-  const fromTitle =
-    category === 'concert' || category === 'comedy'
-      ? lineUp
-      : category === 'talk'
-        ? speakersOf(title)
-        : [];
-  const names = [...fromTitle, ...(listing.performers ?? [])].map(
-    (name) => [foldText(name), name.trim()] as const,
-  );
-  return [...new Map(names.filter(([key]) => key)).values()].slice(0, MAX_PERFORMERS);
+const isBilledByName = (category: Category) => category === 'concert' || category === 'comedy';
+
+/** Everything that is read from a listing once, for both its category and its tags. */
+function gatherClues(listing: Classifiable, text: ListingText, venue: ClassifyingVenue | null) {
+  const lineUp = lineUpOf(text.title);
+  const billed = listing.performers?.slice(0, MAX_PERFORMERS) ?? [];
+  return {
+    lineUp,
+    billed,
+    knownTags: knownTagsOf([...lineUp, ...billed]),
+    filmYear: filmYearOf(text.title),
+    attendance: attendanceOf(listing, text.title, text.description),
+    mentions: {
+      title: mentionsIn(text.title, venue?.name),
+      description: mentionsIn(text.description, venue?.name),
+      genres: mentionsIn(text.genres),
+    },
+  };
+}
+
+type Clues = ReturnType<typeof gatherClues>;
+
+function categoryOf(
+  text: ListingText,
+  clues: Clues,
+  venue: ClassifyingVenue | null,
+  isMixed: boolean,
+): Category | 'not-arts' {
+  const title = foldText(text.title);
+  if (isNoEvent(title)) return 'not-arts';
+  const headlinersCategory = TAGS.get(clues.knownTags[0] ?? '')?.field.category;
+  const { category, support } = chooseCategory({
+    title,
+    description: foldText(text.description),
+    genres: text.genres.split(',').map(foldText),
+    titleMentions: clues.mentions.title,
+    genreMentions: clues.mentions.genres,
+    inferred: clues.filmYear ? 'film' : (headlinersCategory ?? null),
+    venueKind: venue?.kind ?? null,
+    attendance: clues.attendance,
+  });
+  const isRecognized = support >= MIN_SUPPORT_WHEN_MIXED;
+  if (isMixed && !isRecognized) return 'not-arts';
+  const isNamedWork =
+    ['film', 'theater', 'exhibition'].includes(category) &&
+    (isRecognized || venue?.kind === 'cinema' || venue?.kind === 'theater');
+  return !isNamedWork && isOtherBusiness(title, foldText(text.genres), statedCategory(title))
+    ? 'not-arts'
+    : category;
+}
+
+function inferredTags(category: Category, clues: Clues, startsAt: Date | undefined): string[] {
+  if (category === 'film') return tagsOfFilmYear(clues.filmYear, startsAt?.getUTCFullYear());
+  return isBilledByName(category) ? clues.knownTags : [];
+}
+
+function performersOf(category: Category, { lineUp, billed }: Clues, title: string): string[] {
+  const speakers = category === 'talk' ? speakersOf(title) : [];
+  const names = [...(isBilledByName(category) ? lineUp : speakers), ...billed];
+  const byFoldedName = new Map(names.map((name) => [foldText(name), name.trim()]));
+  byFoldedName.delete('');
+  return [...byFoldedName.values()].slice(0, MAX_PERFORMERS);
 }
 
 /** Expects a cleaned listing. With `isMixed`, only what is recognizably arts is kept. */
@@ -84,57 +118,14 @@ export function classify(
   { isMixed = false }: { isMixed?: boolean } = {},
 ): Classification {
   const text = textOf(listing);
-  const title = foldText(text.title);
-  const notArts: Classification = {
-    category: 'not-arts',
-    tags: [],
-    performers: [],
-    isFree: isFree(text),
-  };
-  if (isNoEvent(title)) return notArts;
-
-  const mentions = {
-    title: mentionsIn(text.title, venue?.name),
-    description: mentionsIn(text.description, venue?.name),
-    genres: mentionsIn(text.genres),
-  };
-  const lineUp = lineUpOf(text.title);
-  const knownTags = knownTagsOf([
-    ...lineUp,
-    ...(listing.performers?.slice(0, MAX_PERFORMERS) ?? []),
-  ]);
-  const filmYear = filmYearOf(text.title);
-  const inferred = knownTags.slice(0, 1).flatMap((tag) => TAGS.get(tag)?.field.category ?? []);
-  const { category, support } = chooseCategory({
-    title,
-    description: foldText(text.description),
-    genres: text.genres.split(',').map(foldText),
-    titleMentions: mentions.title,
-    genreMentions: mentions.genres,
-    inferred: filmYear ? ['film'] : inferred,
-    venueKind: venue?.kind ?? null,
-  });
-  const isNamedWork =
-    ['film', 'theater', 'exhibition'].includes(category) &&
-    (support >= MIN_SUPPORT_WHEN_MIXED || venue?.kind === 'cinema');
-  if (!isNamedWork && isOtherBusiness(title, foldText(text.genres), statedCategory(title)))
-    return notArts;
-
-  const inferredTags =
-    category === 'film'
-      ? tagsOfFilmYear(filmYear, listing.startsAt?.getUTCFullYear())
-      : category === 'concert' || category === 'comedy'
-        ? knownTags
-        : [];
-  const tags = chooseTags(
-    { ...mentions, inferred: inferredTags, venueTags: venue?.tags ?? [] },
-    category,
-  );
-  if (isMixed && support < MIN_SUPPORT_WHEN_MIXED) return notArts;
+  const clues = gatherClues(listing, text, venue);
+  const category = categoryOf(text, clues, venue, isMixed);
+  if (category === 'not-arts') return { category, tags: [], performers: [], isFree: isFree(text) };
+  const inferred = inferredTags(category, clues, listing.startsAt);
   return {
     category,
-    tags,
-    performers: performersOf(listing, category, lineUp, text.title),
-    isFree: notArts.isFree,
+    tags: chooseTags({ ...clues.mentions, inferred, venueTags: venue?.tags ?? [] }, category),
+    performers: performersOf(category, clues, text.title),
+    isFree: isFree(text),
   };
 }

@@ -27,7 +27,7 @@ export const SIGNS: Record<Category, Signs> = {
       `comedy(?! of errors), comedians?, stand ?up(?! for| to), improv, comics? showcase, roast battle`,
     ),
     leaning: anyOf(
-      `comedians?, stand ?up, comedy (?:special|central|show|club|tour|festival), improv, jokes?, laughs?, netflix special, snl, saturday night live, podcast, funny, hilarious`,
+      `comedians?, stand ?up, comedy (?:special|central|show|club|tour|festival), improv, jokes?, laughs?, comedia, humor, netflix special, snl, saturday night live, podcast, funny, hilarious`,
     ),
   },
   talk: {
@@ -35,7 +35,7 @@ export const SIGNS: Record<Category, Signs> = {
       anyOf(`lectures?, (?:artists?|gallery|book|author|curators?|art|spotlight|lunchtime|public|science|history) talks?, in conversation, conversations? with, panel, symposium, colloquium, seminar, webinar, keynote,
       discussions?, book (?:launch|signing|club|group|event), author (?:event|visit), meet the author, poetry (?:reading|night|slam), reading series, speaker series, discusses, roundtable, forum, ^talks?, talks$`),
     leaning: anyOf(
-      `talks?, lectures?, discuss\\w*, conversations?, authors?, panelists, speakers?, professor, historians?, scholars?, moderated, new book, memoir, poetry, poets?, readings?, presentation, q and a, podcast, learn (?:about|how), online, virtual`,
+      `talks?, lectures?, discuss\\w*, conversations?, authors?, panelists, speakers?, professor, historians?, scholars?, moderated, new book, memoir, poetry, poets?, readings?, presentation, q and a, podcast, learn (?:about|how), ^how, ^why, with dr, online, virtual`,
     ),
   },
   other: {
@@ -44,15 +44,15 @@ export const SIGNS: Record<Category, Signs> = {
       (?:guided|gallery|walking|highlights?|docent|exhibition|garden|museum|led|spotlight|architecture|building|house|collection|public) tours?, ^tours?, (?:art|craft|holiday|makers|night|flea) (?:market|fair), scavenger hunt, paint and sip, figure drawing,
       after hours at, art ?making, story ?slam, gallery opening, demonstration`),
     leaning: anyOf(
-      `hands on, activities, crafts?, crafting, drop in, supplies, materials (?:are )?provided, participants, docents?, guided, ranger, celebrations?, festival, workshops?, story ?time, families, create, sketching, ceremony, happy hour, storytelling, day$`,
+      `hands on, activities, crafts?, crafting, drop in, supplies, materials (?:are )?provided, participants, docents?, guided, ranger, celebrations?, festival, workshops?, story ?time, families, create, sketching, happy hour, costume party, open late, pop up, tour is, tour of, explore works, storytelling, day$`,
     ),
   },
   theater: {
     telling: anyOf(
-      `the musical, a (?:new )?musical$, stage play, a (?:new )?play, staged reading, ballet, opera(?! house), dance (?:company|theat(?:er|re)|ensemble|concert|performance), puppets?, cirque, circus(?= |$)(?<!^circus), nutcracker, burlesque, drag (?:show|brunch), magic show, on ice, ^theat(?:er|re)$, childrens theat(?:er|re)`,
+      `the musical, a (?:new )?musical$, stage play, a (?:new )?play, staged reading, choreographer, ballet, opera(?! house), dance (?:company|theat(?:er|re)|ensemble|concert|performance), puppets?, cirque, circus(?= |$)(?<!^circus), nutcracker, burlesque, drag (?:show|brunch), magic show, on ice, ^theat(?:er|re)$, childrens theat(?:er|re)`,
     ),
     leaning: anyOf(
-      `playwrights?, (?:this|new|the|winning|classic|act) (?:play|musical), production, broadway, tony, choreograph\\w+, dancers, directed by, cast, shakespeares?, off broadway, theatrical, puppetry, magician, illusionist, adaptation`,
+      `playwrights?, dance, theat(?:er|re), (?:this|new|the|winning|classic|act) (?:play|musical), production, broadway, tony, choreograph\\w+, dancers, directed by, cast, shakespeares?, off broadway, theatrical, puppetry, magician, illusionist, adaptation`,
     ),
   },
   exhibition: {
@@ -60,15 +60,25 @@ export const SIGNS: Record<Category, Signs> = {
       `exhibitions?, exhibits?, (?:juried|group|solo|art|members) (?:art )?show(?<!solo show), (?:paintings|drawings|photographs|sculptures|prints|works) (?:by|from), on view, retrospective`,
     ),
     leaning: anyOf(
-      `exhibitions?, exhibits?, on view, on display, installations?, artworks?, paintings, photographs, sculptures, portraits, prints, objects, artifacts, collection, galleries`,
+      `exhibitions?, exhibits?, on view, on display, installations?, artworks?, paintings, photographs, sculptures, portraits, prints, objects, commissioned, artifacts, collection, galleries`,
     ),
   },
   concert: {
     telling: anyOf(
-      `concerts?, live (?:music|jazz|band), recital, orchestra, symphony, philharmonic, quartet, quintet, trio, choir, chorus, chorale, (?:album|record|ep) release, dj set, b2b, dance party, jam session, ^music$, (?:music|jazz) (?:festival|series|jam|night)`,
+      `concerts?, live (?:music|jazz|band), recital, orchestra, symphony, philharmonic, quartet, quintet, trio, choir, chorus, chorale, (?:album|record|ep) release, dj set, b2b, jam session, ^music$, (?:music|jazz) (?:festival|series|jam|night)`,
     ),
     leaning: anyOf(
       `concerts?, bands?, albums?, songs?, singers?, songwriters?, musicians?, music, ensemble, guitarist, pianist, vocalist, composers?, djs?, tribute, jazz, (?:world|us|american|\\d\\d\\d\\d) tour`,
     ),
   },
+};
+
+/** Titles that hold another kind's word, or happen at another kind's venue, and are still this kind. */
+export const OVERRIDING_SIGNS: Partial<Record<Category, RegExp>> = {
+  other:
+    anyOf(`(?:exhibition|exhibit|curators?|backstage) (?:tours?|opening|reception), (?:opening|closing|artists?) reception, dance party, silent disco, story ?slam,
+    karaoke, (?:improv|comedy|acting|film|dance|ballet) (?:workshop|class)`),
+  film: anyOf(
+    'film (?:screening|series|forum|festival), screening (?:and|with) (?:panel|discussion|talk|q)',
+  ),
 };

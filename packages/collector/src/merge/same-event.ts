@@ -14,6 +14,7 @@ export interface Showing {
 /** One source may give the doors and another the show. Early and late shows are further apart. */
 const MAX_DOORS_GAP_MINUTES = 90;
 const MIN_SIMILARITY = 0.7;
+const MIN_TELLING_NAME_LENGTH = 12;
 const MAX_REMEMBERED_TITLES = 20_000;
 
 /** What differs between showings of one production. */
@@ -39,6 +40,9 @@ interface TitleParts {
   acts: string[];
   /** "Early", "late", "part 2": a title's own way to tell itself from a sibling. */
   marks: string;
+  /** What comes before a colon and after it, as a series puts its name before each program. */
+  series: string;
+  program: string[];
 }
 
 const wordsOf = (folded: string) => folded.split(' ').filter((word) => word && !FILLER.has(word));
@@ -59,7 +63,10 @@ function partsOf(published: string): TitleParts {
   const words = wordsOf(productionKey(title)).filter(
     (word, at) => at === 0 || !/^20\d\d$/.test(word),
   );
+  const [series = '', program = ''] = title.split(/: | [-–—|] /, 2).map(foldText);
   const parts = {
+    series,
+    program: program.includes('tour') ? [] : wordsOf(program),
     words: [...new Set(words)],
     letters: words.join(''),
     acts: lineUpOf(title)
@@ -90,14 +97,25 @@ function overlap(a: TitleParts, b: TitleParts): number {
   return 0.8 * (sharedWeight / Math.min(aWeight, bWeight)) + 0.2 * dice;
 }
 
-const leads = (a: TitleParts, b: TitleParts) =>
-  a.acts[0] !== undefined && b.acts.includes(a.acts[0]);
+/** Is one's headliner on the other's bill? A long name may run on into an album's or a tour's. */
+function leads({ acts: [headliner] }: TitleParts, other: TitleParts): boolean {
+  if (headliner === undefined) return false;
+  return other.acts.some((act) =>
+    headliner.length >= MIN_TELLING_NAME_LENGTH ? act.startsWith(headliner) : act === headliner,
+  );
+}
+
+function areProgramsOfOneSeries(a: TitleParts, b: TitleParts): boolean {
+  if (a.series !== b.series || a.program.length === 0 || b.program.length === 0) return false;
+  return !a.program.some((word) => !GENERIC.has(word) && b.program.includes(word));
+}
 
 /** From 0 for nothing in common to 1 for the same title. */
 export function titleSimilarity(first: string, second: string): number {
   const [a, b] = [partsOf(first), partsOf(second)];
   if (a.marks && b.marks && a.marks !== b.marks) return 0;
   if (a.letters === b.letters) return a.letters || first === second ? 1 : 0;
+  if (areProgramsOfOneSeries(a, b)) return 0;
   return Math.max(overlap(a, b), leads(a, b) || leads(b, a) ? 0.8 : 0);
 }
 

@@ -71,6 +71,10 @@ function isRemark({ pieces }: Clause): boolean {
   return !has(pieces, 'topic') && !has(pieces.slice(pieces.findLastIndex(isStanceWord)), 'word');
 }
 
+/** "I hate opera. Ballet too." */
+const isAfterthought = ({ pieces }: Clause) =>
+  pieces.some((piece) => !isTopic(piece) && /^(too|either|also|same|ditto)$/.test(piece.text));
+
 /** Reads clauses in order, carrying a stance along a list and applying remarks to what came before. */
 class Reader {
   readonly opinions: Opinion[] = [];
@@ -84,7 +88,7 @@ class Reader {
 
   read(clause: Clause): void {
     const { opener, pieces } = clause;
-    if (opener === 'stop' && !this.isHeading) this.running = undefined;
+    if (opener === 'stop' && !this.isHeading && !isAfterthought(clause)) this.running = undefined;
     if (opener === 'stop' || opener === 'but') {
       this.isListClosed = true;
       this.isPast = false;

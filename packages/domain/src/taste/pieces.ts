@@ -61,6 +61,10 @@ function spellSigns(text: string): string {
     )
     .replace(/\s-+\s/g, ' – ')
     .replace(/<3/g, ' ❤ ')
+    .replace(
+      /\b(my|our) (?:(?:\d|1[0-2])[ -]?(?:year|yr)[ -]olds?|grand(?:kids|children))\b/gi,
+      '$1 kids',
+    )
     .replace(/\bw\/o\b/gi, 'without')
     .replace(/\s>+\s/g, ' over ');
 }

@@ -28,7 +28,7 @@ export const ART: Field = {
       cues: 'ansel adams, gordon parks, dorothea lange',
     },
     sculpture: {
-      names: 'sculptor, sculptural, statue, bronzes, carving',
+      names: 'sculptor, metal sculpture, sculptural, statue, bronzes, carving',
       cues: 'rodin, giacometti',
     },
     installation: {

@@ -9,7 +9,7 @@ export const CONCERT_MUSIC: Field = {
   tags: {
     jazz: {
       names: 'jazzfest, jazz standards, straight ahead',
-      cues: 'coltrane, miles davis, ellington, thelonious monk, mingus, brubeck, louis armstrong, charlie parker, saxophonist, trumpeter',
+      cues: 'free jazz concert, free jazz night, free jazz jam, coltrane, miles davis, ellington, thelonious monk, mingus, brubeck, louis armstrong, charlie parker, saxophonist, trumpeter',
     },
     bebop: { parents: 'jazz', names: 'hard bop, post bop' },
     'big-band': { parents: 'jazz', names: 'jazz orchestra', cues: 'count basie, glenn miller' },
@@ -46,7 +46,7 @@ export const CONCERT_MUSIC: Field = {
       label: 'orchestral music',
       parents: 'classical',
       names:
-        'symphony, symphonic, philharmonic, philharmonia, sinfonietta, chamber orchestra, nso, bso',
+        'symphony, symphonic, philharmonic, philharmonia, sinfonietta, chamber orchestra, university orchestra, youth orchestra, string orchestra, community orchestra, nso, bso',
       loose: 'orchestra, orchestras',
     },
     'chamber-music': {

@@ -13,7 +13,7 @@ export const FORMATS: Field = {
       label: 'family events',
       loose: 'family, families, kids, kid, children, child',
       names:
-        'family friendly, kid friendly, child friendly, for kids, for children, for families, childrens, toddler, preschool, preschooler, young audiences, little ones, whole family',
+        'family friendly, kid friendly, child friendly, for kids, for children, for families, childrens, toddler, preschool, preschooler, young audiences, family movie, family film, little ones, whole family',
       cues: 'families are invited, caregivers, young learners, young children, sesame street, disney junior',
     },
     teen: {
