@@ -14,6 +14,8 @@ export interface CategoryEvidence {
   inferred: Category | null;
   venueKind: VenueKind | null;
   attendance: Attendance;
+  /** It has a subtitle, asks a question or names a speaker. */
+  isTitledLikeTalk: boolean;
 }
 
 type Scores = Partial<Record<Category, number>>;
@@ -40,6 +42,7 @@ const WEIGHT = {
   titleLeaning: 1.5,
   titleTag: 2,
   leaning: 1,
+  hint: 0.5,
 };
 const MAX_LEANING_WORDS = 5;
 /** Sources often open a description with the kind of event: "Lecture", "Sunday Concert". */
@@ -68,6 +71,7 @@ function scoreOf(category: Category, evidence: CategoryEvidence): number {
   const tests: [boolean, number][] = [
     [OVERRIDING_SIGNS[category]?.test(title) ?? false, WEIGHT.overriding],
     [telling.test(title), WEIGHT.telling],
+    [category === 'talk' && evidence.isTitledLikeTalk, WEIGHT.hint],
     [category === 'exhibition' && evidence.attendance === 'run', WEIGHT.run],
     [leaning.test(title), WEIGHT.titleLeaning],
     [
@@ -91,7 +95,10 @@ function scoreOf(category: Category, evidence: CategoryEvidence): number {
 
 /** A museum's talks and tours speak of its exhibitions throughout, and are not exhibitions. */
 const isProgram = ({ attendance, title, venueKind }: CategoryEvidence) =>
-  attendance === 'sitting' && venueKind !== 'gallery' && !SIGNS.exhibition.telling.test(title);
+  !SIGNS.exhibition.telling.test(title) &&
+  (attendance === 'sitting'
+    ? venueKind !== 'gallery'
+    : attendance === 'unknown' && statedCategory(title) !== undefined);
 
 /** The likeliest category, and how much of its score the listing earned without its venue. */
 export function chooseCategory(evidence: CategoryEvidence): {

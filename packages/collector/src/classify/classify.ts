@@ -34,6 +34,8 @@ const MAX_TITLE_LENGTH = 300;
 const MAX_DESCRIPTION_LENGTH = 1200;
 const MAX_GENRES = 12;
 const MAX_PERFORMERS = 8;
+/** With this many names, a stray word such as "wellness" does not make it something else. */
+const MIN_ACTS_ON_A_BILL = 3;
 /** On a general calendar, a listing needs a telling word or several leaning ones to be kept. */
 const MIN_SUPPORT_WHEN_MIXED = 3;
 
@@ -87,13 +89,19 @@ function categoryOf(
     inferred: clues.filmYear ? 'film' : (headlinersCategory ?? null),
     venueKind: venue?.kind ?? null,
     attendance: clues.attendance,
+    isTitledLikeTalk:
+      clues.attendance === 'sitting' &&
+      (/[:?]/.test(text.title) || speakersOf(text.title).length > 0),
   });
   const isRecognized = support >= MIN_SUPPORT_WHEN_MIXED;
   if (isMixed && !isRecognized) return 'not-arts';
   const isNamedWork =
     ['film', 'theater', 'exhibition'].includes(category) &&
     (isRecognized || venue?.kind === 'cinema' || venue?.kind === 'theater');
-  return !isNamedWork && isOtherBusiness(title, foldText(text.genres), statedCategory(title))
+  const isBill = category === 'concert' && clues.lineUp.length >= MIN_ACTS_ON_A_BILL;
+  return !isNamedWork &&
+    !isBill &&
+    isOtherBusiness(title, foldText(text.genres), statedCategory(title))
     ? 'not-arts'
     : category;
 }

@@ -13,6 +13,12 @@ type Match = PhraseMatch<Sense>;
 
 const kinOf = (field: Field) => field.category ?? field;
 
+/** "Soul Country" is as likely a name as two genres. */
+const isRunOfLooseWords = (first: Match, second: Match) =>
+  first.end === second.start &&
+  first.value.strength === 'loose' &&
+  second.value.strength === 'loose';
+
 function areListed(
   tokens: readonly string[],
   first: Match | undefined,
@@ -21,12 +27,13 @@ function areListed(
   if (!first || !second || kinOf(first.value.tag.field) !== kinOf(second.value.tag.field))
     return false;
   return (
+    !isRunOfLooseWords(first, second) &&
     second.start - first.end <= MAX_LIST_GAP &&
     tokens.slice(first.end, second.start).every((token) => LIST_JOINTS.has(token))
   );
 }
 
-/** A word of its field must come next, as in "house party"; only a title's "Family" may lead its own noun. */
+/** A music word must come next, as in "house night". In other fields, either side will do. */
 function hasContext(tokens: readonly string[], { value, start, end }: Match): boolean {
   const context = CONTEXTS.get(value.tag.field);
   const isMusic = value.tag.field.category === 'concert';

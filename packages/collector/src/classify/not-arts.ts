@@ -16,7 +16,7 @@ const NO_EVENT = new RegExp(
 /** Things that venues and libraries also host. */
 const OTHER_BUSINESS =
   anyOf(`yoga, pilates, zumba, barre, tai chi, qigong, fitness, workout, boot ?camp, meditation, mindfulness, sound bath, wellness, skate night, skating, (?:awards?|annual|tribute|gala) (?:dinner|luncheon), run club, fun run, 5k, 10k,
-  trivia, bingo(?= night| at| with| for|$), pub quiz, quiz night, game night, board games?, chess, mah ?jongg?, bridge club, poker, speed dating, dating (?:event|live), singles (?:mixer|night), networking, mixer, watch party, game ?day, tailgate, bar crawl,
+  trivia, bingo, pub quiz, quiz night, game night, board games?, chess, mah ?jongg?, bridge club, poker, speed dating, dating (?:event|live), singles (?:mixer|night), networking, mixer, watch party, game ?day, tailgate, bar crawl,
   (?:drink|food|lunch|dinner|burger|wing) specials?, half price, taco tuesday, (?:wine|beer|whiskey|bourbon) (?:tasting|dinner|release), bottomless, farmers market, yard sale, (?:book|plant) sale,
   (?:job|career|resource|health|college|internship|involvement) fair, resume, job search, tax (?:help|prep\\w*|aide?), medicare, (?:blood|food|coat|toy) drive, vaccin\\w+, flu shots?, cpr, support group,
   esl, esol, english (?:conversation|class|practice), conversation (?:group|club|circle), citizenship, homework, tutoring, tech (?:help|support), computer (?:class|basics|help), office hours, drop in help,
@@ -26,9 +26,6 @@ const OTHER_BUSINESS =
 const SPORT =
   anyOf(`wrestling, wwe, aew, ufc, mma, boxing, fight night, monster (?:jam|trucks?), globetrotters, (?:mens|womens) (?:basketball|soccer|lacrosse|volleyball),
   (?:capitals|wizards|mystics|nationals|commanders|hoyas|united|spirit|terrapins) (?:vs?|versus), (?:vs?|versus) (?:washington|georgetown|maryland), pickleball`);
-
-/** Further on, a long title lists side attractions. */
-const TITLE_HEAD_LENGTH = 70;
 
 export const isNoEvent = (title: string): boolean => NO_EVENT.test(title);
 

@@ -33,7 +33,7 @@ export const SIGNS: Record<Category, Signs> = {
   talk: {
     telling:
       anyOf(`lectures?, (?:artists?|gallery|book|author|curators?|art|spotlight|lunchtime|public|science|history) talks?, in conversation, conversations? with, panel, symposium, colloquium, seminar, webinar, keynote,
-      discussions?, book (?:launch|signing|club|group|event), author (?:event|visit), meet the author, poetry (?:reading|night|slam), reading series, speaker series, discusses, roundtable, forum, ^talks?, talks$`),
+      discussions?, book (?:launch|signing|club|group|event), author (?:event|visit), meet the author, poetry (?:reading|night|slam), reading series, speaker series, discusses, roundtable, forum, podcast, ^talks?, talks$`),
     leaning: anyOf(
       `talks?, lectures?, discuss\\w*, conversations?, authors?, panelists, speakers?, professor, historians?, scholars?, moderated, new book, memoir, poetry, poets?, readings?, presentation, q and a, podcast, learn (?:about|how), ^how, ^why, with dr, online, virtual`,
     ),

@@ -10,11 +10,11 @@ const MAX_SITTING_MS = 4 * HOUR_MS;
 const MIN_RUN_MS = 7 * DAY_MS;
 
 const INVITATION =
-  /(?<![a-z])join (?:us|an?|the|our)\b|\b(?:registration|register|rsvp)\b|\b\d{1,2}:\d\d ?[ap]\.?m/i;
+  /(?<![a-z])join (?:us|an?|the|our)\b|\b(?:registration|register|rsvp)\b|\bthis (?:\w+ )?(?:tour|talk|lecture|workshop|program)\b|^(?:online|virtual)\b|\b\d{1,2}:\d\d ?[ap]\.?m/i;
 const ROOM_ALONE =
-  /^.{0,100}\b(?:floor|room|auditorium|lobby|atrium|courtyard|program)\b[^.]{0,50}$/i;
+  /^(?!.*galler(?:y|ies) \d).{0,100}\b(?:floor|room|auditorium|lobby|atrium|courtyard|program)\b[^.]{0,50}$/i;
 const SITTING_TITLE =
-  /\b(?:mon|tues|wednes|thurs|fri|satur|sun)days\b|\bwith (?:Dr\. )?\p{Lu}\S+ \p{Lu}/u;
+  /\b(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)days\b|\bwith (?:Dr\. )?\p{Lu}\S+ \p{Lu}/u;
 
 /** Is it attended at a set time, or visited on any day of a run? Its dates tell, or else its wording. */
 export function attendanceOf(

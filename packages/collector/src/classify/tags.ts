@@ -21,8 +21,9 @@ const PLAINLY_TITLED: readonly Category[] = ['talk', 'other', 'exhibition'];
 const idsOf = (mentions: Mention[]) => mentions.map(({ tag }) => tag.id);
 
 function fromTitle(mentions: Mention[], category: Category): string[] {
-  const isBelieved = ({ tag: { field }, isSure }: Mention) =>
+  const isBelieved = ({ tag: { field }, isSure, strength }: Mention) =>
     field.inTitlesOf.includes(category) &&
+    !(category === 'film' && strength === 'cue') &&
     (isSure ||
       (PLAINLY_TITLED.includes(category) &&
         field.category !== 'concert' &&

@@ -14,6 +14,7 @@ export interface Showing {
 /** One source may give the doors and another the show. Early and late shows are further apart. */
 const MAX_DOORS_GAP_MINUTES = 90;
 const MIN_SIMILARITY = 0.7;
+const MIN_SERIES_NAME_WEIGHT = 3;
 const MIN_TELLING_NAME_LENGTH = 12;
 const MAX_REMEMBERED_TITLES = 20_000;
 
@@ -127,12 +128,21 @@ function timesAgree(a: Showing, b: Showing): boolean {
   return gap <= (a.source === b.source ? 0 : MAX_DOORS_GAP_MINUTES);
 }
 
+/** A series has one program at a time, which one listing may name by speaker and another by subject. */
+function shareSeriesSlot(a: Showing, b: Showing): boolean {
+  const { series } = partsOf(a.title);
+  const isNamedSeries = weightOf(wordsOf(series)) >= MIN_SERIES_NAME_WEIGHT;
+  return (
+    a.time !== null && a.time === b.time && isNamedSeries && series === partsOf(b.title).series
+  );
+}
+
 /** Are these two listings of one showing? */
 export function sameEvent(a: Showing, b: Showing): boolean {
   return (
     a.venueId === b.venueId &&
     a.date === b.date &&
     timesAgree(a, b) &&
-    titleSimilarity(a.title, b.title) >= MIN_SIMILARITY
+    (titleSimilarity(a.title, b.title) >= MIN_SIMILARITY || shareSeriesSlot(a, b))
   );
 }

@@ -14,18 +14,18 @@ export const GRAMMAR = {
     remove, mute, drop, ditch, filter out, leave out, less, fewer, zero, stop, minus, without, sans, pass, enough, too much, too many,
     cant stand, cannot stand, can not stand, cant bear, cant abide, cant stomach, tired of, sick of, bored of, bored by, bored with, fed up,
     done with, im over, so over, allergic, spare me, steer clear, stay away, keep me away, away from, get rid of, gave up on, grew out of, outgrown,
-    do without, live without, go easy on, lay off, forget, screw, fuck, uninterested, rather not, rather die, count me out, not so much,
+    do without, live without, go easy on, lay off, forget, screw, fuck, uninterested, rather not, rather die, count me out, never been a fan, never been into, never been a big fan, dread, refuse, ban, cut out, keep out, suppress, put off by, turned off by, burned out on, burnt out on, sick and tired, not so much,
     why would anyone, who even likes, last thing, least favorite, least favourite, nope, nah, nay, ugh, yuck, ew, eww, meh, yawn, blech, boo,
     no thanks, no thank you, no way, thumbs down, 👎, 🚫, ❌, ⛔, 🤮, 🤢, 🙄, 😴, 💤, 🙅, 😡, minussign`,
   /** Said of something already named: "ballet is wonderful". */
   praise: `great, good, best, amazing, awesome, wonderful, fantastic, beautiful, fun, cool, nice, lovely, perfect, welcome, favorite, favorites,
     favourite, favourites, fave, faves, my thing, my jam, my scene, my style, my vibe, my passion, my speed, my bag, my cup of tea, for me, rules, rocks,
-    slaps, makes me happy, grown on me, growing on me, all day, all the way, ftw, never gets old, never disappoints, appeal, appeals, excite, excites`,
+    slaps, makes me happy, grown on me, growing on me, all day, all the way, ftw, instead, makes me want to dance, never gets old, never disappoints, appeal, appeals, excite, excites`,
   scorn: `boring, bores, bore, bored, dull, tedious, awful, terrible, horrible, worst, bad, sucks, suck, stinks, overrated, annoying, annoys, annoy,
     unbearable, insufferable, pretentious, lame, cringe, gross, trash, garbage, torture, a drag, a snooze, a waste, a no, dealbreaker, deal breaker, turn off, turnoff,
     puts me to sleep, put me to sleep, fall asleep, leaves me cold, leave me cold, headache, nightmares, drives me nuts, drives me crazy, drive me nuts,
     drive me crazy, on my nerves, creep me out, creeps me out, freak me out, freaks me out, scare me, scares me, stresses me out, does nothing, do nothing,
-    makes me cringe, ears bleed, too loud, too long, too scary, too slow, is out, are out, can go`,
+    makes me cringe, ears bleed, too loud, too long, too scary, too slow, is out, out of my, makes me want to, makes me sick, makes me gag, kills me, irritates, irritating, grating, depressing, depresses, exhausting, awkward, corny, cheesy, off the table, lost on me, a pass, are out, can go`,
   shrug: `dont mind, do not mind, wouldnt mind, okay, ok, fine, alright, so so, indifferent, neutral, no opinion, no strong feelings, no preference, not sure, unsure,
     take it or leave it, take or leave, nothing against, no problem with, dont know, either way, on the fence, never been, never tried, never seen, hit or miss`,
   /** What follows is the lesser of two, which is no reason to hide it. */
@@ -35,7 +35,7 @@ export const GRAMMAR = {
   past: 'used to, grew up, as a kid, as a teen, as a child, when i was, years ago, back in, at first, thought i',
   others:
     'wife, husband, partner, girlfriend, boyfriend, spouse, mom, dad, parents, friend, friends, roommate, everyone, everybody, people',
-  but: 'but, though, although, tho, however, yet, whereas, while, now, nowadays, these days, lately, instead, otherwise',
+  but: 'but, though, although, tho, however, yet, whereas, while, now, nowadays, these days, lately, otherwise',
   except:
     'except, except for, other than, apart from, aside from, besides, unless, anything but, everything but, all but, excluding, save for',
   because: 'because, cause, cuz, since, so i, so please',

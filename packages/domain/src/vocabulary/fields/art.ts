@@ -13,7 +13,7 @@ export const ART: Field = {
     },
     watercolor: { parents: 'painting', names: 'watercolour, gouache' },
     drawing: {
-      loose: 'drawing, sketch',
+      loose: 'drawing',
       names: 'drawings, sketching, sketches, works on paper, pastels, charcoal, sketchbook',
     },
     printmaking: {

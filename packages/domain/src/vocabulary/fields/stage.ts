@@ -79,7 +79,7 @@ export const STAGE: Field = {
     'folk-dance': {
       parents: 'dance',
       names:
-        'irish dance, traditional dance, folklorico, bharatanatyam, kathak, kuchipudi, hula, powwow',
+        'irish dance, traditional dance, folklorico, bharatanatyam, kathak, kuchipudi, hula dance, powwow',
     },
     'social-dance': {
       label: 'social dancing',
