@@ -58,8 +58,8 @@ function findBareTimes(tokens: Token[]): Token[] {
       isCue(before, 'doors', 'show') && !['month', 'word'].includes(next?.kind ?? '');
     const isJoined = next?.kind === 'dash' || next?.kind === 'and';
     const leadsToTime = isJoined && after?.kind === 'time' && !continuesDays(tokens, at);
-    const followsDay =
-      token.kind === 'figures' && (before?.kind === 'month' || before?.kind === 'year');
+    const previous = before?.kind === 'comma' ? tokens[at - 2] : before;
+    const followsDay = token.kind === 'figures' && ['month', 'year'].includes(previous?.kind ?? '');
     return isLabelled || leadsToTime || followsDay ? asTime(token) : token;
   });
 }
@@ -92,7 +92,8 @@ function dayTokensAt(tokens: Token[], at: number): { token: Token; at: number }[
   for (const [offset, token] of tokens.slice(at, at + 2 * LONGEST_SHAPE).entries()) {
     const followsWeekday = found.at(-1)?.token.kind === 'weekday';
     const isGap = token.kind === 'comma' || (token.kind === 'dash' && followsWeekday);
-    if (LETTERS[token.kind] && !(token.kind === 'weekday' && token.isPlural)) {
+    const isRule = token.kind === 'weekday' && (token.isPlural || isOfRule(tokens, at + offset));
+    if (LETTERS[token.kind] && !isRule) {
       found.push({ token, at: at + offset });
     } else if (!isGap || offset === 0) break;
   }
@@ -152,16 +153,14 @@ function attachYears(parts: Part[]): Part[] {
   return kept;
 }
 
-/** The Thursday of "Every Thursday, April 2 - May 28" belongs to the rule, not to April 2. */
-const markRepeats = (tokens: Token[]): Token[] =>
-  tokens.map((token, at) =>
-    token.kind === 'weekday' && isCue(tokens[at - 1], 'every', 'other')
-      ? { ...token, isPlural: true }
-      : token,
-  );
+/** The weekdays of "Every Thursday, April 2 - May 28" and "Nov 1, Tue–Sun" belong to no one day. */
+function isOfRule(tokens: Token[], at: number): boolean {
+  const opensWeekdays = isJoint(tokens[at + 1]) && tokens[at + 2]?.kind === 'weekday';
+  return isCue(tokens[at - 1], 'every', 'other') || opensWeekdays;
+}
 
 export function partsOf(written: Token[], isDayFirst: boolean): Part[] {
-  const tokens = markRepeats(findBareTimes(written.filter(({ kind }) => kind !== 'filler')));
+  const tokens = findBareTimes(written.filter(({ kind }) => kind !== 'filler'));
   const parts: Part[] = [];
   let next = 0;
   for (const [at, token] of tokens.entries()) {

@@ -15,6 +15,8 @@ export type Timing = Pick<
 export type SettledPeriod = Omit<Period, 'from' | 'to'> & SettledDays;
 
 const HORIZON_DAYS = 365;
+/** "Every Friday" does not say when it stops, and the page is read again long before this runs out. */
+const OPEN_RULE_DAYS = 90;
 const MOST_OCCURRENCES = 2000;
 /** "Oct 3–5, 8pm" is three evenings. A longer range with a time does not say which days are dark. */
 const LONGEST_NIGHTLY_DAYS = 3;
@@ -79,7 +81,8 @@ function timingOfSpan(
 function repeatedDates(repeat: Repeat, { from, to }: SettledDays, today: CalendarDate) {
   const [earliest, horizon] = [addDays(today, -HORIZON_DAYS), addDays(today, HORIZON_DAYS)];
   const first = from && from < earliest ? earliest : (from ?? today);
-  const count = daysBetween(first, to && to < horizon ? to : horizon) + 1;
+  const last = to ?? addDays(first > today ? first : today, OPEN_RULE_DAYS);
+  const count = daysBetween(first, last < horizon ? last : horizon) + 1;
   return datesFrom(first, Math.max(0, count)).filter((date) => repeatsOn(repeat, date));
 }
 

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@arts-events/domain/records';
 import { addDays } from '@arts-events/domain/time';
 import { type DayPart, isDash, type Part } from '../../dates/parts';
 import { isFullDay } from '../../dates/phrase';
+import { groupBy } from '../../group-by';
 import { isHinted, type Line, lineWith, splitAt } from './line';
 
 interface Month {
@@ -77,11 +78,7 @@ function shifted({ month, year }: Month, by: number): Month {
 /** A grid opens with the end of the month before and closes with the start of the next. */
 function cellDays(section: Line[], heading: Month): Map<Line, DayPart> {
   const days = new Map<Line, DayPart>();
-  const byPath = new Map<number, Line[]>();
-  for (const line of section.filter(bareNumberOf)) {
-    const cells = byPath.get(line.box.path) ?? [];
-    byPath.set(line.box.path, cells).get(line.box.path)?.push(line);
-  }
+  const byPath = groupBy(section.filter(bareNumberOf), ({ box }) => box.path);
   for (const cells of byPath.values()) {
     const isGrid = cells.length >= GRID_CELLS;
     let [shift, previous] = [

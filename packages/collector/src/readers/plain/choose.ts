@@ -11,13 +11,12 @@ const PAGE_TITLE_WEIGHT = 6;
 /** A title whose dates all share their lines with other text is more likely the heading over those lines. */
 const BORROWED_DATE_SHARE = 0.4;
 
-function hasOwnDay(lines: Line[], entry: Entry): boolean {
+function hasOwnDay(lines: Line[], { title, first, last, headingAt }: Entry): boolean {
   const isPlain = (line: Line) =>
-    line === entry.title.line || (line.words <= 2 && line.parts.some(isFullDay));
-  return (
-    entry.headingAt !== undefined ||
-    lines.slice(entry.first, entry.last + 1).some((line) => line.isDate && isPlain(line))
-  );
+    line === title.line || (line.words <= 2 && line.parts.some(isFullDay));
+  const dating =
+    headingAt === undefined ? lines.slice(first, last + 1) : lines.slice(headingAt, headingAt + 1);
+  return dating.some((line) => line.isDate && isPlain(line));
 }
 
 function weightOf(lines: Line[], entries: Entry[]): number {

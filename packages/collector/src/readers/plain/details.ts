@@ -16,16 +16,6 @@ export function absoluteUrl(href: string | undefined, base: string): string | un
   return url && /^https?:$/.test(url.protocol) ? url.href : undefined;
 }
 
-/** Ornaments by the line that they stand before. */
-export function indexOrnaments(ornaments: Ornament[]): Map<number, Ornament[]> {
-  const byLine = new Map<number, Ornament[]>();
-  for (const ornament of ornaments) {
-    if (!byLine.has(ornament.at)) byLine.set(ornament.at, []);
-    byLine.get(ornament.at)?.push(ornament);
-  }
-  return byLine;
-}
-
 /** A picture at an entry's edge is its own unless it holds more closely to the neighbour. */
 function ornamentsOf(own: Line[], byLine: Map<number, Ornament[]>): Ornament[] {
   const after = byLine.get((own.at(-1)?.source ?? -2) + 1) ?? [];

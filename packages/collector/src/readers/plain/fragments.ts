@@ -5,8 +5,12 @@ import { isHinted, type Line, readLine, splitAt } from './line';
 const MOST_FRAGMENTS = 10;
 const END_HINT = /\b(?:end|until)\b/;
 
+/** A line that is only a distant year is a film's title or its date of release. */
 const isFragment = ({ words, parts, text }: Line): boolean =>
-  words === 0 && text.length < 60 && parts.every(({ kind }) => kind !== 'price');
+  words === 0 &&
+  text.length < 60 &&
+  !/^(?:19|20[04-9])/.test(parts[0]?.kind === 'year' ? text : '') &&
+  parts.every(({ kind }) => kind !== 'price');
 
 /** A style sheet often draws the dash between a start and an end. */
 function textOf(line: Line, previous: Line | undefined): string {
@@ -27,7 +31,9 @@ function joined(run: Line[], isDayFirst: boolean): Line | null {
   // A heading's day must stay apart from the time of the first entry under it.
   if (run.some(({ isTime }) => isTime) && run.some((one) => !one.isTime && one.parts.length > 1))
     return null;
-  if (periods.length === 0) return times.length === 1 || isWeekdayAndDay(line) ? line : null;
+  const isOneTime =
+    times.length === 1 && line.parts.every(({ kind }) => kind !== 'day' && kind !== 'year');
+  if (periods.length === 0) return isOneTime || isWeekdayAndDay(line) ? line : null;
   const isTimeTakenIn = run.some(({ isTime }) => isTime);
   return periods.length === 1 && !isTimeTakenIn ? line : null;
 }

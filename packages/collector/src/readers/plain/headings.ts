@@ -11,7 +11,7 @@ function looseDates(lines: Line[], from: number, to: number): number[] {
   const found = [];
   for (let at = Math.max(0, from); at <= to; at += 1) {
     const line = lines[at];
-    if (line?.isDate && line.words <= 2 * LABEL_WORDS) found.push(at);
+    if (line?.isDate && line.words <= (line.box.heading ? 2 : 1) * LABEL_WORDS) found.push(at);
   }
   return found;
 }

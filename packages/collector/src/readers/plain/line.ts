@@ -1,6 +1,6 @@
 import { isCue, type Part, partsOf } from '../../dates/parts';
 import { isFullDay } from '../../dates/phrase';
-import { repeatOf } from '../../dates/repeat';
+import { type Repeat, repeatOf } from '../../dates/repeat';
 import { tokenize } from '../../dates/tokens';
 import type { TextLine } from './flatten';
 
@@ -50,11 +50,26 @@ function isProminent(parts: Part[], isMark: (part: Part) => boolean): boolean {
 export const isFigureTime = (part: Part, text: string): boolean =>
   part.kind === 'time' && /\d/.test(text.charAt(part.start));
 
+function ruleOf({ parts, words }: Pick<Line, 'parts' | 'words'>): Repeat | undefined {
+  const repeat = words <= 2 && !parts.some(isFullDay) ? repeatOf(parts) : undefined;
+  return repeat?.isStated && repeat.weekdays.length <= MOST_WEEKDAYS_OF_A_SERIES
+    ? repeat
+    : undefined;
+}
+
+/** "Mondays" alone is as often an offer or a closing day, so a series must say more. */
 function isSeries(parts: Part[], words: number): boolean {
-  const repeat = words <= 2 && parts.length > 1 ? repeatOf(parts) : undefined;
-  const isDefinite = hasTime({ parts }) || Boolean(repeat?.weeks.length);
-  return (
-    repeat?.isStated === true && isDefinite && repeat.weekdays.length <= MOST_WEEKDAYS_OF_A_SERIES
+  const rule = ruleOf({ parts, words });
+  return rule !== undefined && (hasTime({ parts }) || rule.weeks.length > 0);
+}
+
+/** Next to a day or a range, "Thursdays at 7" only adds to it, as a time would. */
+export function withRulesBesideDays(lines: Line[]): Line[] {
+  const isDay = (line?: Line) => line?.isDate === true && line.parts.some(isFullDay);
+  return lines.map((line, at) =>
+    (isDay(lines[at - 1]) || isDay(lines[at + 1])) && ruleOf(line)
+      ? { ...line, isDate: false, isTime: true }
+      : line,
   );
 }
 

@@ -4,7 +4,7 @@ import { absoluteUrl } from './details';
 const NEXT_WORDS =
   /^\W*(?:next(?: (?:page|events|month|week))?|(?:load |show )?more events|later events)\W*$/i;
 const NEXT_CLASS = /(?:^|[\s_-])next(?:$|[\s_-])/i;
-const PAGED = /[?&/](?:\w*page\w*|pg|pno|offset|start|month|date)[=/]|\d{4}-\d\d/i;
+const PAGED = /(?:^|[?&/])(?:\w*page\w*|pg|pno|offset|start|month|date)[=/]|\d{4}-\d\d/i;
 
 /** The list's next page: on the same site, and not the next event or the next slide. */
 export function nextPageOf($: CheerioAPI, pageUrl: string): string | undefined {

@@ -3,14 +3,15 @@ import { dateAt } from '@arts-events/domain/time';
 import type { CheerioAPI } from 'cheerio';
 import { settlePhrases } from '../../dates/date-text';
 import { isDayFirstIn } from '../../dates/phrase';
+import { groupBy } from '../../group-by';
 import type { Listing } from '../../listing';
 import type { ReadContext, Reading } from '../reader';
 import { completeDays } from './calendar';
 import { chooseLists } from './choose';
-import { detailsOf, indexOrnaments, withoutHiddenBadges } from './details';
+import { detailsOf, withoutHiddenBadges } from './details';
 import { flatten, type TextLine } from './flatten';
 import { joinFragments } from './fragments';
-import { type Line, readLine } from './line';
+import { type Line, readLine, withRulesBesideDays } from './line';
 import { nextPageOf } from './next-page';
 import { withSeasonYears } from './seasons';
 import { withoutSideSections } from './sections';
@@ -20,7 +21,7 @@ export function linesOf(text: TextLine[], { now, timeZone }: ReadContext): Line[
   const isDayFirst = isDayFirstIn(timeZone);
   const lines = text.map((line, source) => readLine({ ...line, source }, isDayFirst));
   const whole = joinFragments(withoutSideSections(lines), isDayFirst);
-  return withSeasonYears(completeDays(whole, dateAt(now, timeZone)));
+  return withRulesBesideDays(withSeasonYears(completeDays(whole, dateAt(now, timeZone))));
 }
 
 /** Pages repeat entries, in a carousel or for small screens, often without their times. */
@@ -49,7 +50,7 @@ export function readPlainPage(
 ): Omit<Reading, 'reader'> {
   const flat = flatten($.root().children().toArray());
   const lines = linesOf(flat.lines, context);
-  const page = { url, ornaments: indexOrnaments(flat.ornaments) };
+  const page = { url, ornaments: groupBy(flat.ornaments, ({ at }) => at) };
   const listings = chooseLists(lines).flatMap((entries) => {
     const phrases = entries.map((entry) => whenOf(lines, entry));
     const timings = settlePhrases(phrases, context);

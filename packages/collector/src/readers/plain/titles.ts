@@ -1,5 +1,5 @@
 import { foldText } from '@arts-events/domain/text';
-import type { Part } from '../../dates/parts';
+import { isCue, type Part } from '../../dates/parts';
 import { isFullDay } from '../../dates/phrase';
 import { monthHeadingOf } from './calendar';
 import { isFigureTime, isHinted, type Line } from './line';
@@ -62,7 +62,14 @@ function besideDate({ text, parts }: Line): string {
         '',
       )
     : '';
-  const after = trimMarks(text.slice(stretch.findLast(isMark)?.end));
+  const lastWord = parts.findLastIndex(({ kind }) => kind === 'word');
+  const closing = parts.slice(lastWord + 1);
+  const cut = closing.some(isMark)
+    ? closing.find((part) => isMark(part) || isCue(part, 'doors'))
+    : undefined;
+  const after = trimMarks(
+    text.slice(stretch.findLast(isMark)?.end, cut?.start).replace(/ at $/, ''),
+  );
   if (before && !isStock(before)) return before;
   return nextWord < 0 ? '' : after;
 }
