@@ -20,11 +20,11 @@ export interface CategoryEvidence {
 
 type Scores = Partial<Record<Category, number>>;
 
-/** What a venue puts on when a listing says nothing more. */
+/** What a venue puts on when a listing says nothing more. At a club, "Garden Tour" is a band’s tour. */
 const USUAL: Record<VenueKind, Scores> = {
   museum: { exhibition: 3, talk: 1, other: 1.25 },
   gallery: { exhibition: 3, other: 1 },
-  music: { concert: 4 },
+  music: { concert: 4, other: -2.5, exhibition: -5 },
   theater: { theater: 4, concert: 1.5 },
   comedy: { comedy: 6 },
   cinema: { film: 7 },

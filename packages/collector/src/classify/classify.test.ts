@@ -14,6 +14,8 @@ it.each([
   ['Harbor Lights (1958)', museum, 'film'],
   ['Author Talk: Rivers', museum, 'talk'],
   ['Exhibition Tour: Rivers', museum, 'other'],
+  ['Marla Quill - The Garden Tour', club, 'concert'],
+  ['Kelo, Vash, Wellness Session', club, 'concert'],
   ['Private Event', club, 'not-arts'],
   ['Morning Yoga', museum, 'not-arts'],
 ])('sorts %j', (title, venue, category) => {

@@ -98,7 +98,7 @@ function categoryOf(
   const isNamedWork =
     ['film', 'theater', 'exhibition'].includes(category) &&
     (isRecognized || venue?.kind === 'cinema' || venue?.kind === 'theater');
-  const isBill = category === 'concert' && clues.lineUp.length >= MIN_ACTS_ON_A_BILL;
+  const isBill = category === 'concert' && text.title.split(',').length >= MIN_ACTS_ON_A_BILL;
   return !isNamedWork &&
     !isBill &&
     isOtherBusiness(title, foldText(text.genres), statedCategory(title))

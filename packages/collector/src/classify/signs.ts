@@ -49,7 +49,7 @@ export const SIGNS: Record<Category, Signs> = {
   },
   theater: {
     telling: anyOf(
-      `the musical, a (?:new )?musical$, stage play, a (?:new )?play, staged reading, choreographer, ballet, opera(?! house), dance (?:company|theat(?:er|re)|ensemble|concert|performance), puppets?, cirque, circus(?= |$)(?<!^circus), nutcracker, burlesque, drag (?:show|brunch), magic show, on ice, ^theat(?:er|re)$, childrens theat(?:er|re)`,
+      `the musical, a (?:new )?musical$, stage play, a (?:new )?play, staged reading, choreographer, ballet, (?<!at the |soap )opera(?! house), dance (?:company|theat(?:er|re)|ensemble|concert|performance), puppets?, cirque, circus(?= |$)(?<!^circus), nutcracker, burlesque, drag (?:show|brunch), magic show, on ice, ^theat(?:er|re)$, childrens theat(?:er|re)`,
     ),
     leaning: anyOf(
       `playwrights?, dance, theat(?:er|re), (?:this|new|the|winning|classic|act) (?:play|musical), production, broadway, tony, choreograph\\w+, dancers, directed by, cast, shakespeares?, off broadway, theatrical, puppetry, magician, illusionist, adaptation`,

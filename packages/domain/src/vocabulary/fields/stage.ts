@@ -64,7 +64,7 @@ export const STAGE: Field = {
       loose: 'dance, dancing',
       names:
         'dance performance, dance company, dance theater, dance theatre, dance concert, dance show, dance troupe, dance ensemble, dance festival, dance project, dance showcase',
-      cues: 'choreographer, dancers, and dance',
+      cues: 'choreographer, dancers, music and dance',
     },
     ballet: { parents: 'dance', cues: 'nutcracker, swan lake, giselle, balanchine, ballerina' },
     'modern-dance': {
