@@ -13,9 +13,19 @@ async function readFix(): Promise<Location.LocationObject> {
   );
 }
 
-/** Asks for permission if need be. Null when it is denied or no fix comes. Never send this on. */
+/** Shows the system's prompt, unless the person has already answered it. */
+export async function requestLocation(): Promise<void> {
+  await Location.requestForegroundPermissionsAsync().catch(() => undefined);
+}
+
+export const mayLocate = (): Promise<boolean> =>
+  Location.getForegroundPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
+
+/** Null when no fix comes in time. A position is never stored or sent anywhere. */
 export async function findPosition(): Promise<Point | null> {
-  const permission = await Location.requestForegroundPermissionsAsync().catch(() => null);
-  const fix = permission?.granted ? await resultWithin(FIX_TIMEOUT_MS, readFix()) : null;
+  const fix = await resultWithin(FIX_TIMEOUT_MS, readFix());
   return fix && { lat: fix.coords.latitude, lon: fix.coords.longitude };
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  circleAround,
   degreesAcross,
   distanceMeters,
   DOWNTOWN_DC,
@@ -21,6 +22,12 @@ describe('distances', () => {
     const { lat, lon } = degreesAcross(800, CAPITOL);
     expect(distanceMeters(CAPITOL, { ...CAPITOL, lat: CAPITOL.lat + lat })).toBeCloseTo(800);
     expect(distanceMeters(CAPITOL, { ...CAPITOL, lon: CAPITOL.lon + lon })).toBeCloseTo(800);
+  });
+
+  it('draws a circle around places', () => {
+    const { center, radiusMeters } = circleAround([CAPITOL, LINCOLN_MEMORIAL]);
+    expect(center.lon).toBeCloseTo(-77.02965, 5);
+    expect(radiusMeters).toBeCloseTo(1780, -1);
   });
 
   it('walks 80 meters a minute, and never in no time', () => {

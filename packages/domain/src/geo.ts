@@ -56,3 +56,19 @@ export function degreesAcross(meters: number, { lat }: Point): Point {
   const degrees = meters / radians(EARTH_RADIUS_METERS);
   return { lat: degrees, lon: degrees / Math.cos(radians(lat)) };
 }
+
+export interface Circle {
+  center: Point;
+  radiusMeters: number;
+}
+
+/** A circle about the points' average that holds them all. There must be at least one. */
+export function circleAround(points: Point[]): Circle {
+  const average = (axis: keyof Point) =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  const center = { lat: average('lat'), lon: average('lon') };
+  return {
+    center,
+    radiusMeters: Math.max(...points.map((point) => distanceMeters(center, point))),
+  };
+}

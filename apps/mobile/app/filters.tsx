@@ -1,0 +1,1 @@
+export { SavedFiltersScreen as default } from '../screens/SavedFiltersScreen';
