@@ -21,7 +21,8 @@ function websiteOf(source: Source, venues: CatalogVenue[]): string | undefined {
 async function discover(website: string, reader: PageReader): Promise<Feed | null> {
   // Fetched here so that a site which is down or refuses us is reported as that.
   const home = await reader.fetch({ url: website });
-  const get = async (url: string) => (url === website ? home : reader.fetch({ url }));
+  const get = async (url: string, headers?: Record<string, string>) =>
+    url === website ? home : reader.fetch({ url, headers });
   return discoverFeed(website, get, { now: home.fetchedAt, timeZone: REGION_ZONE });
 }
 

@@ -33,6 +33,7 @@ const CLUES: Clue[] = [
   { key: (one) => [one.url, day(one)], needsRelatedTitle: true },
   { key: (one) => [start(one), place(one)], needsRelatedTitle: true },
   { key: (one) => [productionKey(one.title), day(one), place(one)] },
+  { key: (one) => [day(one), place(one)], needsRelatedTitle: true },
   { key: (one) => [one.uid], allowsNewDate: true, needsRelatedTitle: true },
   { key: (one) => [one.url], allowsNewDate: true, needsRelatedTitle: true },
   { key: (one) => [title(one), place(one)], allowsNewDate: true },

@@ -63,7 +63,8 @@ export function track(previous: TrackedListing[], check: Check): Tracking {
 
   const recognized = new Set(pairs.values());
   const isExpected = (one: TrackedListing) => !one.isGone && !endsBefore(one.listing, today);
-  const expected = kept.filter(isExpected);
+  // Today's showings leave a feed as they pass, which is no drop.
+  const expected = kept.filter((one) => !one.isGone && !endsBefore(one.listing, addDays(today, 1)));
   const missingCount = expected.filter((one) => !recognized.has(one)).length;
   const hasDropped = check.isComplete && isSharpDrop(missingCount, expected.length);
   const newsAt = hasDropped ? undefined : (check.newsAt ?? undefined);
