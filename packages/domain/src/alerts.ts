@@ -64,9 +64,9 @@ export function strongMatches(
   neighborhoodOf: NeighborhoodOf,
 ): AlertMatch[] {
   const isInPlaces = eventFilter(NO_FILTER, places, neighborhoodOf);
-  const known = new Set(ranking.taste.reactions.map(({ event }) => event.id));
   return events
-    .filter((event) => isInPlaces(event) && !known.has(event.id))
+    .filter((event) => isInPlaces(event) && !ranking.reactionTo(event))
+    .filter((event) => ranking.ceiling(event) >= ALERT_THRESHOLD)
     .map((event) => ({ event, match: ranking.match(event) }))
     .filter(({ match }) => match.exclusion === null && match.score >= ALERT_THRESHOLD)
     .sort((a, b) => b.match.score - a.match.score || b.match.affinity - a.match.affinity);

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-/** Safe in a URL. The default is 256 bits. */
-export const randomSecret = (bytes = 32): string => randomBytes(bytes).toString('base64url');
+/** Hex, because mail and chat apps cut a trailing hyphen or underscore off a link. */
+export const randomSecret = (bytes = 32): string => randomBytes(bytes).toString('hex');
 
 /** Secrets are stored as digests, so that a copy of the database signs nobody in. */
 export const digestOf = (secret: string): string =>

@@ -5,6 +5,7 @@ import { backupCommand } from './backup';
 import { collectCommand } from './collect';
 import { demoCommand } from './demo';
 import { readCommand } from './read';
+import { resetLinkCommand } from './reset-link';
 import { serveCommand } from './serve';
 import { sourcesCommand } from './sources';
 import { workerCommand } from './worker';
@@ -21,6 +22,7 @@ const COMMANDS: Command[] = [
   sourcesCommand,
   workerCommand,
   backupCommand,
+  resetLinkCommand,
 ];
 
 function lineFor(error: unknown): string {

@@ -1,0 +1,32 @@
+import type { PushToken } from '@arts-events/domain/records';
+import { activeUsers } from '../account/users';
+import { digestOf } from '../auth/secrets';
+import type { Database } from '../db/database';
+
+/** Two accounts on one phone have an outbox each, so that neither can reach the other's. */
+export const pushTokenId = (userId: string, token: string): string =>
+  digestOf(`${userId} ${token}`);
+
+export async function savePushToken(
+  db: Database,
+  { userId, token, platform, updatedAt }: PushToken,
+): Promise<void> {
+  const columns = { platform, updated_at: updatedAt };
+  await db
+    .insertInto('push_tokens')
+    .values({ id: pushTokenId(userId, token), user_id: userId, token, ...columns })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+    .execute();
+}
+
+export async function deletePushToken(db: Database, userId: string, token: string): Promise<void> {
+  await db.deleteFrom('push_tokens').where('id', '=', pushTokenId(userId, token)).execute();
+}
+
+/** The people who have a device to alert and have not turned alerts off. */
+export const recipients = (db: Database) =>
+  activeUsers(db)
+    .leftJoin('notification_prefs', 'notification_prefs.user_id', 'users.id')
+    .where((eb) => eb('enabled', 'is', null).or('enabled', '=', 1))
+    .where('users.id', 'in', db.selectFrom('push_tokens').select('user_id'))
+    .select('users.id');

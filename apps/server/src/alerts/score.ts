@@ -1,0 +1,53 @@
+import { DAY_MS, instantOf } from '@arts-events/domain/time';
+import { inBatches } from '../collection/batches';
+import type { Context } from '../context';
+import { forEachBatch } from './batches';
+import { openMatcher } from './matcher';
+import { recipients } from './push-tokens';
+
+/** After a longer outage, an announcement is no longer news. */
+const NEWS_LIFETIME_MS = 2 * DAY_MS;
+
+/**
+ * Holds an alert for each strong match between a person and a newly announced event. Events are
+ * marked as scored last, so a run that is cut short is repeated, which changes nothing.
+ */
+export async function scoreAnnouncements(context: Context): Promise<void> {
+  const { db, clock } = context;
+  const announced = await db
+    .selectFrom('events')
+    .select('id as event_id')
+    .where('announced_at', '>', instantOf(+clock() - NEWS_LIFETIME_MS))
+    .where('id', 'not in', db.selectFrom('scored_announcements').select('event_id'))
+    .execute();
+  if (announced.length === 0) return;
+
+  const matcher = await openMatcher(context);
+  const events = matcher.alertable(announced.map((row) => row.event_id));
+  await forEachBatch(await recipients(db).execute(), async (userIds) => {
+    const matchesOf = await matcher.read(userIds);
+    const held = { computed_at: instantOf(clock()), is_held: 1 };
+    const rows = userIds.flatMap((userId) =>
+      matchesOf(userId, events).map(({ event, match }) => ({
+        user_id: userId,
+        event_id: event.id,
+        score: match.score,
+        ...held,
+      })),
+    );
+    for (const batch of inBatches(rows)) {
+      await db
+        .insertInto('match_scores')
+        .values(batch)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+  });
+  for (const batch of inBatches(announced)) {
+    await db
+      .insertInto('scored_announcements')
+      .values(batch)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
