@@ -77,7 +77,9 @@ function dayOf(tokens: Token[], isDayFirst: boolean): WrittenDay | null {
     else if (token.kind === 'year') day.year ??= token.year;
     else if (token.kind === 'figures') {
       if (token.isDotted && day.weekday === undefined) return null;
-      const isSwapped = !token.isIso && (token.first > 12 || (isDayFirst && token.second <= 12));
+      const isSwapped =
+        !token.isIso &&
+        (isDayFirst ? token.second <= 12 : token.first > 12 && token.year !== undefined);
       [day.month, day.day] = isSwapped ? [token.second, token.first] : [token.first, token.second];
       day.year = token.year;
     }

@@ -7,6 +7,8 @@ export interface WrittenTime {
 }
 
 const HALF_DAY_MINUTES = 12 * 60;
+/** A timed-entry show may start every half hour. */
+const MOST_TIMES = 48;
 
 interface Slot {
   from: TimePart;
@@ -89,5 +91,5 @@ export function timesOf(parts: Part[]): WrittenTime[] {
       times.set(start, end ? { start, end } : { start });
     if (end) ends.add(end);
   }
-  return [...times.values()];
+  return [...times.values()].slice(0, MOST_TIMES);
 }

@@ -63,9 +63,10 @@ const PATTERN = new RegExp(
     String.raw`(?<price>[$£€]\s?${AMOUNT}(?:\s?[-–/]\s?${AMOUNT}(?![\d:/]|${HALF}))?)`,
     String.raw`(?<iso>(?:19|20)\d\d[-/.]\d\d?[-/.]\d\d?)(?:T(?=\d)|(?!\d))`,
     String.raw`(?<time>\d\d?(?:[:.]\d\d(?::\d\d)?)?${HALF}|\d\d?:\d\d(?::\d\d)?(?!\d))`,
-    String.raw`(?<figures>\d\d?(?<mark>[/.-])\d\d?\k<mark>(?:\d{4}|(?<!-)\d\d)|\d\d?[/.]\d\d?)(?![\d%]|:\d)`,
+    String.raw`(?<figures>\d\d?(?<mark>[/.-])\d\d?\k<mark>(?:\d{4}|(?<!-)\d\d)|\d\d?[/.]\d\d?)(?![\d%]|:\d|[ -](?:price|off|hour|mile))`,
     String.raw`(?<year>(?:19|20)\d\d|['’][2-3]\d)(?![\p{L}\d])`,
     String.raw`(?<number>\d\d?(?:st|nd|rd|th)?)(?![\p{L}\d+%]|\/$)`,
+    String.raw`(?<until>(?:now|view|runs?|playing|booking|extended) to\b|now\s?[-–—])`,
     String.raw`(?<allDay>all[ -]day\b)`,
     String.raw`(?<word>\p{L}+(?:['’]\p{L}+)?|\d[\p{L}\d]*)`,
     String.raw`(?<dash>[-‐‑‒–—―−~→]+)`,
@@ -103,6 +104,7 @@ function meaningOf(text: string, groups: Record<string, string | undefined>): Me
     const [year, first = 0, second = 0] = numbersIn(text);
     return { kind: 'figures', first, second, year, isIso: true };
   }
+  if (groups.until) return { kind: 'cue', cue: 'until' };
   if (groups.allDay) return { kind: 'cue', cue: 'all-day' };
   if (groups.price) return { kind: 'price' };
   return { kind: groups.dash ? 'dash' : groups.and ? 'and' : 'comma' };

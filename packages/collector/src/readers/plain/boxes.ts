@@ -6,8 +6,8 @@ import { type AnyNode, type Element, isTag, isText } from 'domhandler';
 export interface Box {
   /** Counts only elements that set their text apart from their neighbours'. */
   depth: number;
-  /** The same for elements that are reached through the same tags. */
-  path: number;
+  /** The nearest block tags, innermost first. Not all of them, since an unclosed tag nests each entry deeper. */
+  path: string;
   /** The nearest two class names, which tell a card's title from its venue. */
   look: string;
   /** The words in the class names of this element and its nearest wrappers, nearest first. */
@@ -36,11 +36,14 @@ const TEXT_BLOCKS = names('p h1 h2 h3 h4 h5 h6 b strong em i font');
 const UNREAD_NAME =
   /(?:^|\s)(?:comments?(?:-list|-area)?|commentlist|breadcrumbs?|site-footer|w-condition-invisible|material-(?:icons|symbols)\S*)(?:\s|$)/;
 const HINTED_WRAPPERS = 3;
+const PATH_TAGS = 4;
 const DEEPEST = 200;
+/** Deeper than this, a footer is a card's rather than the page's. */
+const PAGE_FOOTER_DEPTH = 4;
 
 export const PAGE_BOX: Box = {
   depth: 0,
-  path: 0,
+  path: '',
   look: '',
   hints: [],
   heading: 0,
@@ -51,20 +54,14 @@ export const PAGE_BOX: Box = {
 };
 
 export function isUnread({ name, attribs }: Element, parent: Box): boolean {
-  const isPageFooter = name === 'footer' && parent.depth <= 4;
+  const isPageFooter =
+    name === 'footer' && parent.depth <= PAGE_FOOTER_DEPTH && !/^(?:article|li) /.test(parent.path);
   const isLandmark = attribs.role === 'navigation' || attribs.role === 'contentinfo';
   const isNamed = name !== 'body' && UNREAD_NAME.test(`${attribs.id ?? ''} ${attribs.class ?? ''}`);
   return UNREAD.has(name) || isPageFooter || isLandmark || isNamed;
 }
 
 const hasOwnWords = (node: AnyNode): boolean => isText(node) && /[\p{L}\p{N}]/u.test(node.data);
-
-function extendPath(path: number, name: string): number {
-  return Array.from(name).reduce(
-    (sum, letter) => (Math.imul(sum, 31) + letter.charCodeAt(0)) | 0,
-    path + 1,
-  );
-}
 
 /** An instant in UTC may fall on another day than the local one, so it is passed over. */
 function stampOf({ attribs }: Element, depth: number): Box['stamp'] {
@@ -96,7 +93,7 @@ export function boxOf(element: Element, parent: Box): Box {
   const depth = Math.min(DEEPEST, parent.depth + (isApart ? 1 : 0));
   return {
     depth,
-    path: isInline ? parent.path : extendPath(parent.path, name),
+    path: isInline ? parent.path : [name, ...parent.path.split(' ', PATH_TAGS - 1)].join(' '),
     look: firstClass ? `${firstClass} ${parent.look.split(' ')[0]}` : parent.look,
     hints: [
       wordsOfNames(`${className} ${attribs.itemprop ?? ''}`),

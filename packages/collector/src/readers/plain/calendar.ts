@@ -12,6 +12,8 @@ interface Month {
 
 /** A month's grid has at least this many numbered cells. */
 const GRID_CELLS = 20;
+/** A cell's number may be wrapped this deep. What follows the whole grid is further out. */
+const CELL_WRAPPERS = 2;
 const LATE_IN_MONTH = 21;
 const SHOWTIME_LINES = 12;
 const DAYS_AHEAD: Record<string, number | undefined> = { today: 0, tonight: 0, tomorrow: 1 };
@@ -36,7 +38,7 @@ const bareNumberOf = ({ parts: [first, second] }: Line): number | undefined =>
 
 /** A cell with nothing but its number, as in a date picker, dates nothing. */
 const isFilled = (cell: Line, next: Line | undefined): boolean =>
-  next !== undefined && next.gap >= cell.gap && bareNumberOf(next) === undefined;
+  next !== undefined && next.gap >= cell.gap - CELL_WRAPPERS && bareNumberOf(next) === undefined;
 
 /** The days that the markup's attributes, or "Today", spell out. */
 function withKnownDay(line: Line, following: Line[], today: CalendarDate): Line {

@@ -8,6 +8,7 @@ const MOST_DESCRIPTION_LINES = 4;
 const LONGEST_LABEL = 80;
 const NOT_THE_EVENT =
   /^#|calendar\.google|google\.com\/(?:calendar|maps)|maps\.|\.ics\b|ical=|\/(?:tag|category|share|sharer)\b|\.(?:jpe?g|png)$/i;
+const PLACE_HINT = /\b(?:venue|location)\b(?! (?:events?|shows?|list\w*|card|item|page)\b)/;
 const FREE =
   /^(?:(?:admission|cost|price|tickets):? )?free(?: (?:admission|entry|event|with .{1,30}))?[.!]?$/i;
 
@@ -47,10 +48,7 @@ export function detailsOf(
   );
   const placeName = labels.find(
     (line) =>
-      line.words > 0 &&
-      !line.isDate &&
-      !line.text.endsWith(':') &&
-      isHinted(line, /\b(?:venue|location)\b/),
+      line.words > 0 && !line.isDate && !line.text.endsWith(':') && isHinted(line, PLACE_HINT),
   )?.text;
   const says = (pattern: RegExp) => labels.some(({ text }) => pattern.test(text)) || undefined;
   return {

@@ -1,13 +1,4 @@
-import {
-  type Card,
-  cardsOf,
-  type Entry,
-  FURTHEST_DATE_LINES,
-  hasDate,
-  nearestDate,
-  reach,
-  withTrail,
-} from './cards';
+import { type Card, cardsOf, type Entry, hasDate, nearestDate, reach, withTrail } from './cards';
 import { type Family, isMarked } from './families';
 import { doDatesLead, underHeadings } from './headings';
 import { gapBetween, LABEL_WORDS, type Line } from './line';
@@ -15,6 +6,7 @@ import { gapBetween, LABEL_WORDS, type Line } from './line';
 export const SMALLEST_LIST = 3;
 /** A title without a list to vouch for it needs its date close by. */
 const FURTHEST_LONE_DATE_LINES = 4;
+const FURTHEST_PAGE_DATE_LINES = 24;
 const LONGEST_PAGE_ENTRY_LINES = 80;
 
 export const isPageTitle = ({ title }: Entry): boolean => title.line.box.heading === 1;
@@ -23,13 +15,11 @@ export const isPageTitle = ({ title }: Entry): boolean => title.line.box.heading
 function loneCard(lines: Line[], card: Entry): Entry[] {
   if (card.headingAt !== undefined) return [card];
   const { title } = card;
-  const most = isPageTitle(card) ? FURTHEST_DATE_LINES : FURTHEST_LONE_DATE_LINES;
-  const at = nearestDate(
-    lines,
-    card,
-    most,
-    (line) => line.words <= LABEL_WORDS || line === title.line,
-  );
+  const most = isPageTitle(card) ? FURTHEST_PAGE_DATE_LINES : FURTHEST_LONE_DATE_LINES;
+  // "2/5" alone may as well count a slide show's pictures.
+  const isPlain = (line: Line) =>
+    (line.words <= LABEL_WORDS || line === title.line) && !/^\d+\/\d+$/.test(line.text);
+  const at = nearestDate(lines, card, most, isPlain);
   if (at === undefined) return [];
   const depth = gapBetween(lines, Math.min(at, title.at), Math.max(at, title.at));
   const { first, last } = reach(

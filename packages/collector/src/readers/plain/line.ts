@@ -23,8 +23,9 @@ export const LABEL_WORDS = 4;
 const MOST_WORDS_BEFORE_DATE = 16;
 const MOST_WEEKDAYS_OF_A_SERIES = 3;
 
-const NOT_AN_EVENT_DATE =
-  /\b(?:posted|published|updated|modified|on[ -]?sale|pre-?sale|sales? (?:start|end|begin)s?|deadline|due|release[ds]?|copyright|regist\w+ (?:by|opens|closes|ends)|(?:rsvp|apply|book) by|(?:moved|rescheduled|postponed) from|original(?:ly| date)|closed|expires?|valid)\b/i;
+/** What introduces a date that is not the event's. */
+const OTHER_DATE =
+  /\b(?:posted|published|updated|modified|on[ -]?sale(?! now)|pre-?sale|sales? (?:start|end|begin)s?|deadline|due|released|release date|copyright|regist\w+ (?:by|opens|closes|ends)|(?:rsvp|apply|book) by|(?:moved|rescheduled|postponed) from|originally|original date|closed|expires?|no (?:show|performance|class)e?s?)\b(?=[^|]{0,24}\d)/i;
 const NOT_A_START_TIME =
   /\b(?:run(?:ning)? ?time|duration|length|hours|box office|on[ -]?sale|ends?)\b/i;
 
@@ -39,11 +40,9 @@ function isProminent(parts: Part[], isMark: (part: Part) => boolean): boolean {
   if (first < 0) return false;
   const before = countWords(parts.slice(0, first));
   const after = countWords(parts.slice(parts.findLastIndex(isMark)));
-  return (
-    before === 0 ||
-    before + after <= LABEL_WORDS ||
-    (after <= 2 && before <= MOST_WORDS_BEFORE_DATE)
-  );
+  const isAnnounced = before <= 2 && isCue(parts[first - 1], 'doors', 'show');
+  const closesLine = after <= 2 && before <= MOST_WORDS_BEFORE_DATE;
+  return before === 0 || before + after <= LABEL_WORDS || isAnnounced || closesLine;
 }
 
 /** "Midnight" and "Noon" begin many titles, so beside other words only figures count. */
@@ -73,14 +72,21 @@ export function withRulesBesideDays(lines: Line[]): Line[] {
   );
 }
 
+/** "Oct 3, on sale Sep 5" has one day, and "Posted Oct 3" none. */
+function withoutOtherDates(parts: Part[], text: string): Part[] {
+  const from = parts.some(isFullDay) ? text.slice(0, LONGEST_READ).search(OTHER_DATE) : -1;
+  const day = from < 0 ? undefined : parts.find((part) => part.start > from && isFullDay(part));
+  if (!day) return parts;
+  const end =
+    parts.find(({ kind, start }) => kind === 'word' && start > day.start)?.start ?? Infinity;
+  return parts.filter(({ kind, start }) => kind === 'word' || start < from || start >= end);
+}
+
 export function lineWith(line: TextLine & Pick<Line, 'source'>, parts: Part[]): Line {
   const { text } = line;
   const words = countWords(parts);
   const hasDay = parts.some(isFullDay);
-  const head = text.slice(0, (parts.find(isFullDay)?.end ?? 0) + 12);
-  const isDate = hasDay
-    ? isProminent(parts, isFullDay) && !NOT_AN_EVENT_DATE.test(head)
-    : isSeries(parts, words);
+  const isDate = hasDay ? isProminent(parts, isFullDay) : isSeries(parts, words);
   const isTimeMark = (part: Part) =>
     words === 0 ? part.kind === 'time' || isCue(part, 'all-day') : isFigureTime(part, text);
   const isTime =
@@ -91,8 +97,10 @@ export function lineWith(line: TextLine & Pick<Line, 'source'>, parts: Part[]): 
   return { ...line, parts, words, isDate, isTime };
 }
 
-export const readLine = (line: TextLine & Pick<Line, 'source'>, isDayFirst: boolean): Line =>
-  lineWith(line, partsOf(tokenize(line.text.slice(0, LONGEST_READ)), isDayFirst));
+export function readLine(line: TextLine & Pick<Line, 'source'>, isDayFirst: boolean): Line {
+  const parts = partsOf(tokenize(line.text.slice(0, LONGEST_READ)), isDayFirst);
+  return lineWith(line, withoutOtherDates(parts, line.text));
+}
 
 /** Do the class names of the line's element or its nearest wrappers hold one of these words? */
 export const isHinted = ({ box }: TextLine, words: RegExp, wrappers = 2): boolean =>

@@ -10,7 +10,9 @@ export function withoutSideSections(lines: Line[]): Line[] {
   return lines.flatMap((line, at) => {
     const level = line.box.heading;
     if (open && (line.gap < open.depth || (level > 0 && level <= open.level))) open = undefined;
-    if (!open && level > 0 && line.text.length < 40 && NOT_UPCOMING.test(line.text)) {
+    // A heading that is a link, or that follows its like, is a tab rather than a section's start.
+    const isTab = line.href !== undefined || lines[at - 1]?.box.heading === level;
+    if (!open && level > 0 && !isTab && NOT_UPCOMING.test(line.text)) {
       open = { level, depth: Math.floor(lines[at + 1]?.gap ?? 0) };
     }
     const gap = Math.min(skippedGap, line.gap);

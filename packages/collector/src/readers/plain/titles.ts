@@ -21,7 +21,11 @@ const LONGEST_PLAIN_TITLE = 120;
 
 /** Labels, addresses, introductions and the head of a grid's column. */
 const NO_TITLE =
-  /:$|^\S+[@.](?:\S+\.)?(?:com|org|net|edu)\b\S*$|^(?:about (?:the|this|our)|welcome to|share (?:this|with|on))  |^(?:mon|tue|wed|thu|fri|sat|sun)$/i;
+  /:$|^\S+[@.](?:\S+\.)?(?:com|org|net|edu)\b\S*$|^(?:about (?:the|this|our)|welcome to|share (?:this|with|on)) |^(?:mon|tue|wed|thu|fri|sat|sun)$/i;
+const LEAD_IN =
+  /(?: (?:takes place|returns|will be held|is scheduled for|on|at|from|through|until|opens)){1,2}$/i;
+/** What is left of a sentence once its date is cut off. */
+const UNFINISHED = / (?:for|is|are|be|of|the|by|and|held)$/;
 const TITLE_HINT = /title|headlin|\b(?:name|heading|artist)\b/;
 const DETAIL_HINT =
   /venue|location|address|categor|\b(?:cat|tags?|type|genres?|label|badge|status|price|cost|btn|button|age|date|dates|time|meta|sub|pre|eyebrow|kicker|tagline|presents?|presenter|presented|promoter|support|supporting)\b|subtitle|subhead|desc|excerpt/;
@@ -57,10 +61,7 @@ function besideDate({ text, parts }: Line): string {
   const nextWord = parts.findIndex((part, at) => at > first && part.kind === 'word');
   const stretch = parts.slice(first, nextWord < 0 ? undefined : nextWord);
   const before = parts.slice(0, first).some(({ kind }) => kind === 'word')
-    ? trimMarks(text.slice(0, parts[first]?.start)).replace(
-        / (?:on|at|from|through|until|opens)$/i,
-        '',
-      )
+    ? trimMarks(text.slice(0, parts[first]?.start)).replace(LEAD_IN, '')
     : '';
   const lastWord = parts.findLastIndex(({ kind }) => kind === 'word');
   const closing = parts.slice(lastWord + 1);
@@ -70,20 +71,33 @@ function besideDate({ text, parts }: Line): string {
   const after = trimMarks(
     text.slice(stretch.findLast(isMark)?.end, cut?.start).replace(/ at $/, ''),
   );
-  if (before && !isStock(before)) return before;
+  if (before && !isStock(before)) return UNFINISHED.test(before) ? '' : before;
   return nextWord < 0 ? '' : after;
 }
 
+/** Leaves out link labels such as "[Tickets]", a price in brackets, and all but the first sentence. */
+const firstClause = (text: string): string =>
+  trimMarks(
+    text
+      .replace(/ ?(?:\[[^\]]{0,20}\]|\([$£€][^)]{0,40}\))/g, '')
+      .split(/(?<=\p{L}{4}|\))\. (?=\p{Lu})/u)[0] ?? '',
+  );
+
 /** A long line often opens with its title, in bold or before a dash. */
-function leadOf(text: string, { stressed, box }: Line): { text: string; isStressed: boolean } {
+function leadOf(
+  whole: string,
+  { stressed, box, isDate, isTime }: Line,
+): { text: string; isStressed: boolean } {
+  const text = whole.slice(0, 2 * LONGEST_TITLE);
   const isWhole = stressed.some((run) => run.includes(text));
   if (box.heading || isWhole) return { text, isStressed: isWhole };
   const run = stressed
     .map(trimMarks)
-    .find((one) => one.length > 2 && text.indexOf(one) >= 0 && text.indexOf(one) <= 1);
+    .find((one) => one.length > 2 && [0, 1].some((at) => text.startsWith(one, at)));
   if (run) return { text: run, isStressed: true };
-  const isLong = text.length > LONGEST_PLAIN_TITLE / 2;
-  return { text: isLong ? (text.split(/ [-–—|] /)[0] ?? text) : text, isStressed: false };
+  const clause = isDate || isTime ? firstClause(text) : text;
+  const isLong = clause.length > LONGEST_PLAIN_TITLE / 2;
+  return { text: isLong ? (clause.split(/ [-–—|] /)[0] ?? clause) : clause, isStressed: false };
 }
 
 function namesItsLink(text: string, href: string | undefined): boolean {
@@ -91,6 +105,13 @@ function namesItsLink(text: string, href: string | undefined): boolean {
   const address = href?.toLowerCase() ?? '';
   return words.filter((word) => address.includes(word)).length > words.length / 2;
 }
+
+/** A film may be named in stock words, but then its link is marked as a title. */
+const isLinkedTitle = (line: Line, text: string): boolean =>
+  isHinted(line, /title/) &&
+  line.href !== undefined &&
+  text.split(' ').length > 2 &&
+  !/^(?:view|see|buy|get|back|all) /i.test(text);
 
 const isSentence = (text: string): boolean =>
   text.length > 50 && /[a-z][.…]$|\.\.\.$|[a-z]{3}\. [A-Z]/.test(text);
@@ -118,10 +139,14 @@ export function titleOf(line: Line, at: number): Title | null {
   const isShared = line.isDate || line.isTime;
   const isWordless = line.words === 0 && !line.box.heading && !isHinted(line, TITLE_HINT);
   if (isWordless || (isShared && line.words === 0)) return null;
-  const { text, isStressed } = leadOf(isShared ? besideDate(line) : line.text, line);
+  const beside = isShared ? besideDate(line) : line.text;
+  // A heading such as "4th of July at the Pier" is named after its day.
+  const { text, isStressed } = leadOf(
+    line.box.heading && /^(?:in|at|on) /.test(beside) ? line.text : beside,
+    line,
+  );
   const weight = text.length <= LONGEST_TITLE ? weightOf(line, text, isStressed) : 0;
   const longest = weight >= MARKED_WEIGHT ? LONGEST_TITLE : LONGEST_PLAIN_TITLE;
-  return text.length > longest || isStock(text) || NO_TITLE.test(text)
-    ? null
-    : { at, line, text, weight };
+  if (text.length > longest || NO_TITLE.test(text)) return null;
+  return isStock(text) && !isLinkedTitle(line, text) ? null : { at, line, text, weight };
 }

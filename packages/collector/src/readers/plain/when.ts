@@ -1,5 +1,6 @@
 import { isCue, type Part } from '../../dates/parts';
 import { isFullDay, type Phrase, phraseOf } from '../../dates/phrase';
+import { timesOf } from '../../dates/times';
 import { type Entry, FURTHEST_DATE_LINES } from './cards';
 import { gapBetween, hasTime, isHinted, LABEL_WORDS, type Line } from './line';
 
@@ -45,8 +46,14 @@ const isLabelled = ({ parts }: Line): boolean => parts.some((part) => isCue(part
 /** Showtimes are set alike. A time that is set otherwise counts only if it says what it is. */
 function timeLines(own: Line[], titleLine: Line): Line[] {
   const all = own.filter(({ isTime }) => isTime);
+  // In a list of "7pm Band" lines, the next line's time is the next band's.
+  const isOwnLine = titleLine.isTime && !titleLine.box.heading;
+  if (isOwnLine)
+    return all.filter((line) => line === titleLine || (line.words === 0 && isLabelled(line)));
   const plain = all.filter(
-    (line) => line !== titleLine && (line.words <= LABEL_WORDS || line.href !== undefined),
+    (line) =>
+      line !== titleLine &&
+      (line.words <= LABEL_WORDS || line.href !== undefined || isLabelled(line)),
   );
   const starts = plain.filter((line) => !isHinted(line, /\b(?:doors?|end)\b/) || isLabelled(line));
   const lines = [starts, plain, all.slice(0, 1)].find(({ length }) => length > 0) ?? [];
@@ -96,11 +103,14 @@ export function whenOf(lines: Line[], entry: Entry): Phrase {
   );
 }
 
-/** A date in a title's line is cut from it only if it is the entry's own: "Remembering May 4" keeps its name. */
+/** A heading loses its date or time only if that is the entry's own: "Remembering May 4" keeps its name. */
 export function titleTextOf({ title: { line, text } }: Entry, { periods }: Phrase): string {
+  if (!line.box.heading) return text;
   const day = line.parts.find(isFullDay);
-  const isOwn = periods
+  const isOwnDay = periods
     .flatMap(({ from, to }) => [from, to])
     .some((one) => one?.day === day?.day && one?.month === day?.month);
-  return day && line.box.heading > 0 && !isOwn ? line.text : text;
+  const start = line.isTime ? timesOf(line.parts)[0]?.start : undefined;
+  const isOwnTime = periods.some(({ times }) => times.some((time) => time.start === start));
+  return (day && !isOwnDay) || (start && !isOwnTime) ? line.text : text;
 }
