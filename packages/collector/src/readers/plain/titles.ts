@@ -19,9 +19,14 @@ export const MARKED_WEIGHT = 2.5;
 export const LONGEST_TITLE = 200;
 const LONGEST_PLAIN_TITLE = 120;
 
-/** Labels, addresses, introductions and the head of a grid's column. */
-const NO_TITLE =
-  /:$|^\S+[@.](?:\S+\.)?(?:com|org|net|edu)\b\S*$|^(?:about (?:the|this|our)|welcome to|share (?:this|with|on)) |^(?:mon|tue|wed|thu|fri|sat|sun)$/i;
+/** Labels, addresses, introductions, section names and the heads of a grid's columns. */
+const NO_TITLE = [
+  /:$/,
+  /^\S+[@.](?:com|org|net|edu)\b\S*$/i,
+  /^(?:about (?:the|this|our)|welcome to|share (?:this|with|on)) /i,
+  /^(?:\S+ ){1,2}(?:events|exhibitions|calendar)$/i,
+  /^(?:mon|tue|wed|thu|fri|sat|sun)$/i,
+];
 const LEAD_IN =
   /(?: (?:takes place|returns|will be held|is scheduled for|on|at|from|through|until|opens)){1,2}$/i;
 /** What is left of a sentence once its date is cut off. */
@@ -147,6 +152,6 @@ export function titleOf(line: Line, at: number): Title | null {
   );
   const weight = text.length <= LONGEST_TITLE ? weightOf(line, text, isStressed) : 0;
   const longest = weight >= MARKED_WEIGHT ? LONGEST_TITLE : LONGEST_PLAIN_TITLE;
-  if (text.length > longest || NO_TITLE.test(text)) return null;
+  if (text.length > longest || NO_TITLE.some((pattern) => pattern.test(text))) return null;
   return isStock(text) && !isLinkedTitle(line, text) ? null : { at, line, text, weight };
 }
