@@ -5,12 +5,18 @@ import { isHinted, type Line, readLine, splitAt } from './line';
 const MOST_FRAGMENTS = 10;
 const END_HINT = /\b(?:end|until)\b/;
 
-/** A line that is only a distant year is a film's title or its date of release. */
-const isFragment = ({ words, parts, text }: Line): boolean =>
-  words === 0 &&
-  text.length < 60 &&
-  !/^(?:19|20[04-9])/.test(parts[0]?.kind === 'year' ? text : '') &&
-  parts.every(({ kind }) => kind !== 'price');
+/** "First Friday", "Sunday Concert" and "1984" are made of date words, but are names. */
+function isName({ parts, box }: Line): boolean {
+  return parts.some((part) => {
+    if (part.kind === 'year') return parts.length === 1 && (part.year < 2010 || part.year >= 2040);
+    if (part.kind === 'cue')
+      return part.cue === 'other' || (part.cue === 'show' && box.heading > 0);
+    return part.kind === 'nth' || (part.kind === 'weekday' && part.isPlural);
+  });
+}
+
+const isFragment = (line: Line): boolean =>
+  line.words === 0 && !isName(line) && line.parts.every(({ kind }) => kind !== 'price');
 
 /** A style sheet often draws the dash between a start and an end. */
 function textOf(line: Line, previous: Line | undefined): string {

@@ -1,5 +1,13 @@
 import { isFullDay } from '../../dates/phrase';
-import { type Card, type Entry, FURTHEST_DATE_LINES, hasDate, reach, withTrail } from './cards';
+import {
+  type Card,
+  type Entry,
+  FURTHEST_DATE_LINES,
+  hasDate,
+  nearestDate,
+  reach,
+  withTrail,
+} from './cards';
 import { gapBetween, hasTime, LABEL_WORDS, type Line } from './line';
 
 /** Dates this far outside a list's first or last card still count as its own. */
@@ -53,6 +61,14 @@ function rowHeadingOf(lines: Line[], { first, depth }: Card): Heading | undefine
   return isBareDay ? { at: first, depth, isInRow: true } : undefined;
 }
 
+/** A day's first card may repeat its heading, which then still stands for the others. */
+function repeatsDay(lines: Line[], card: Entry, heading: Heading): boolean {
+  const [own, above] = [nearestDate(lines, card) ?? -1, heading.at].map((at) =>
+    lines[at]?.parts.find(isFullDay),
+  );
+  return own?.day === above?.day && own?.month === above?.month && !heading.isInRow;
+}
+
 /** A date that is boxed with other text belongs to that text, not to the cards after it. */
 function headingOver(lines: Line[], at: number, card: Entry): Heading | undefined {
   const depth = Math.floor(gapBetween(lines, at, card.first));
@@ -91,7 +107,7 @@ export function underHeadings(lines: Line[], cards: Card[]): Entry[] {
     else if (heading && gapBetween(lines, previous?.last ?? 0, card.first) < heading.depth)
       heading = undefined;
     if (hasDate(lines, card)) {
-      heading = rowHeadingOf(lines, card);
+      heading = heading && repeatsDay(lines, card, heading) ? heading : rowHeadingOf(lines, card);
       return [card];
     }
     if (heading?.isInRow && !isTimed(lines, card)) heading = undefined;

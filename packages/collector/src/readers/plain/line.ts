@@ -46,8 +46,14 @@ function isProminent(parts: Part[], isMark: (part: Part) => boolean): boolean {
 }
 
 /** "Midnight" and "Noon" begin many titles, so beside other words only figures count. */
-export const isFigureTime = (part: Part, text: string): boolean =>
+const isFigureTime = (part: Part, text: string): boolean =>
   part.kind === 'time' && /\d/.test(text.charAt(part.start));
+
+export const isFigure = (part: Part, text: string): boolean =>
+  isFullDay(part) || isFigureTime(part, text);
+
+export const hasFigures = ({ parts, text }: Line): boolean =>
+  parts.some((part) => isFigure(part, text));
 
 function ruleOf({ parts, words }: Pick<Line, 'parts' | 'words'>): Repeat | undefined {
   const repeat = words <= 2 && !parts.some(isFullDay) ? repeatOf(parts) : undefined;

@@ -214,7 +214,15 @@ describe('layouts', () => {
   });
 
   it('leaves dates and times that are part of a title', () => {
-    const titles = ['Midnight Cowboy', 'Remembering May 4', '1984', '3:10 to Yuma'];
+    const titles = [
+      'Midnight Cowboy',
+      'Remembering May 4',
+      '1984',
+      '3:10 to Yuma',
+      'First Friday',
+      'Sunday Concert',
+      'Jazz Fridays',
+    ];
     const cards = titles.map((title) => `<div><h3>${title}</h3><p>Oct 2, 7pm</p></div>`);
     expect(readPage(cards.join('')).listings.map(({ title }) => title)).toEqual(titles);
   });

@@ -1,8 +1,8 @@
 import { foldText } from '@arts-events/domain/text';
 import { isCue, type Part } from '../../dates/parts';
-import { isFullDay } from '../../dates/phrase';
+
 import { monthHeadingOf } from './calendar';
-import { isFigureTime, isHinted, type Line } from './line';
+import { hasFigures, isFigure, isHinted, type Line } from './line';
 
 /** A line that could be an entry's title. */
 export interface Title {
@@ -25,7 +25,7 @@ const NO_TITLE = [
   /^\S+[@.](?:com|org|net|edu)\b\S*$/i,
   /^(?:about (?:the|this|our)|welcome to|share (?:this|with|on)) /i,
   /^(?:\S+ ){1,2}(?:events|exhibitions|calendar)$/i,
-  /^(?:mon|tue|wed|thu|fri|sat|sun)$/i,
+  /^(?:mon|tue|wed|thu|fri|sat|sun|every \w+day)$/i,
 ];
 const LEAD_IN =
   /(?: (?:takes place|returns|will be held|is scheduled for|on|at|from|through|until|opens)){1,2}$/i;
@@ -60,7 +60,7 @@ const trimMarks = (text: string): string =>
 
 /** What stands before or after the stretch of the line that gives its day and time. */
 function besideDate({ text, parts }: Line): string {
-  const isMark = (part: Part) => isFullDay(part) || isFigureTime(part, text);
+  const isMark = (part: Part) => isFigure(part, text);
   const first = parts.findIndex(isMark);
   if (first < 0) return '';
   const nextWord = parts.findIndex((part, at) => at > first && part.kind === 'word');
@@ -141,7 +141,7 @@ export const isSetAsTitle = ({ line, weight }: Title): boolean =>
 
 export function titleOf(line: Line, at: number): Title | null {
   if ((monthHeadingOf(line) && line.words === 0) || line.href === '/') return null;
-  const isShared = line.isDate || line.isTime;
+  const isShared = (line.isDate || line.isTime) && hasFigures(line);
   const isWordless = line.words === 0 && !line.box.heading && !isHinted(line, TITLE_HINT);
   if (isWordless || (isShared && line.words === 0)) return null;
   const beside = isShared ? besideDate(line) : line.text;

@@ -2,7 +2,7 @@ import { isCue, type Part } from '../../dates/parts';
 import { isFullDay, type Phrase, phraseOf } from '../../dates/phrase';
 import { timesOf } from '../../dates/times';
 import { type Entry, FURTHEST_DATE_LINES } from './cards';
-import { gapBetween, hasTime, isHinted, LABEL_WORDS, type Line } from './line';
+import { gapBetween, hasFigures, hasTime, isHinted, LABEL_WORDS, type Line } from './line';
 
 const styleOf = ({ box }: Line): string => `${box.path} ${box.look}`;
 
@@ -47,7 +47,7 @@ const isLabelled = ({ parts }: Line): boolean => parts.some((part) => isCue(part
 function timeLines(own: Line[], titleLine: Line): Line[] {
   const all = own.filter(({ isTime }) => isTime);
   // In a list of "7pm Band" lines, the next line's time is the next band's.
-  const isOwnLine = titleLine.isTime && !titleLine.box.heading;
+  const isOwnLine = titleLine.isTime && hasFigures(titleLine) && !titleLine.box.heading;
   if (isOwnLine)
     return all.filter((line) => line === titleLine || (line.words === 0 && isLabelled(line)));
   const plain = all.filter(
