@@ -78,6 +78,11 @@ function timingOfSpan(
   };
 }
 
+/** "Previews begin Oct 2. Closes Nov 20" gives a range's two ends apart. */
+function openingOf(periods: SettledPeriod[], last: CalendarDate): CalendarDate | undefined {
+  return periods.find(({ from, isOpenEnded }) => isOpenEnded && from && from < last)?.from;
+}
+
 function repeatedDates(repeat: Repeat, { from, to }: SettledDays, today: CalendarDate) {
   const [earliest, horizon] = [addDays(today, -HORIZON_DAYS), addDays(today, HORIZON_DAYS)];
   const first = from && from < earliest ? earliest : (from ?? today);
@@ -115,7 +120,10 @@ export function timingOf(
       return fromShowings(showingsOn(repeatedDates(repeat, bounds ?? {}, today), times));
     }
   }
-  if (range?.to) return repeat?.isVague ? null : timingOfSpan(range.from, range.to, context);
+  if (range?.to)
+    return repeat?.isVague
+      ? null
+      : timingOfSpan(range.from ?? openingOf(periods, range.to), range.to, context);
   return fromShowings(
     periods.flatMap(
       (period) =>

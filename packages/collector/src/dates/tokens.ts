@@ -45,7 +45,7 @@ define('show shows showtime showtimes curtain music concert performance start st
   cue: 'show',
 });
 define('through thru until till til ends end closes closing', { kind: 'cue', cue: 'until' });
-define('opens opening from starting beginning begins since', { kind: 'cue', cue: 'opens' });
+define('opens opening from starting beginning begin begins since', { kind: 'cue', cue: 'opens' });
 define('every each weekly', { kind: 'cue', cue: 'every' });
 define('daily nightly', { kind: 'cue', cue: 'daily' });
 define('other alternate alternating select most except', { kind: 'cue', cue: 'other' });

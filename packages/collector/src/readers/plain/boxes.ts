@@ -89,7 +89,8 @@ export function boxOf(element: Element, parent: Box): Box {
   const heading = /^h[1-6]$/.test(name) ? Number(name[1]) : parent.heading;
   const firstClass = /^[^\s\d]*/.exec(className)?.[0];
   const mayBeRow = !TEXT_BLOCKS.has(name) && (!isInline || parent.isRow);
-  const isClassedRow = children.filter((child) => isTag(child) && child.attribs.class).length > 1;
+  const isClassedRow =
+    new Set(children.flatMap((child) => (isTag(child) && child.attribs.class) || [])).size > 1;
   const depth = Math.min(DEEPEST, parent.depth + (isApart ? 1 : 0));
   return {
     depth,

@@ -109,9 +109,20 @@ const fitsWeekday = ({ day, weekday }: DayPart, { month, year }: Month): boolean
   weekday === undefined ||
   new Date(Date.UTC(year, month - 1, day)).getUTCDay() === weekday;
 
-/** "Fri 3" takes the heading's month, and the end of "Fri 30 - Sun 1" the next. */
+/** "Fri 3" and "3 – Title" take the heading's month, and the end of "Fri 30 - Sun 1" the next. */
 function inMonth(parts: Part[], heading: Month): Part[] {
-  const [first] = parts;
+  const [first, second] = parts;
+  if (
+    first?.kind === 'number' &&
+    second?.kind === 'dash' &&
+    parts[2]?.kind === 'word' &&
+    first.value <= 31
+  ) {
+    return [
+      { kind: 'day', day: first.value, ...heading, start: first.start, end: first.end },
+      ...parts.slice(1),
+    ];
+  }
   if (parts.filter(isFullDay).length > 1) return parts;
   return parts.map((part) => {
     if (part.kind !== 'day') return part;

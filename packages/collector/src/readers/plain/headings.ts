@@ -101,20 +101,25 @@ export function underHeadings(lines: Line[], cards: Card[]): Entry[] {
   const isStop = (line: Line) => line.isDate || (doTimesLead && line.isTime);
   let heading: Heading | undefined;
   const entries = cards.flatMap((card, index): Entry[] => {
-    const previous = cards[index - 1];
+    const [previous, end] = [cards[index - 1], cards[index + 1]?.first ?? lines.length];
     const at = looseDates(lines, previous ? previous.last + 1 : 0, card.first - 1).at(-1);
     if (at !== undefined) heading = headingOver(lines, at, card);
     else if (heading && gapBetween(lines, previous?.last ?? 0, card.first) < heading.depth)
       heading = undefined;
     if (hasDate(lines, card)) {
       heading = heading && repeatsDay(lines, card, heading) ? heading : rowHeadingOf(lines, card);
-      return [card];
+      const endsTrail = (line: Line) => isStop(line) || line.box.heading > 0;
+      return [
+        card.first < card.last
+          ? card
+          : withTrail(lines, card, { end, depth: card.depth, isStop: endsTrail }),
+      ];
     }
     if (heading?.isInRow && !isTimed(lines, card)) heading = undefined;
     if (!heading) return [];
     const depth = Math.max(heading.depth, Math.floor(lines[card.last + 1]?.gap ?? 0));
     const entry = withTrail(lines, card, {
-      end: cards[index + 1]?.first ?? lines.length,
+      end,
       depth,
       isStop,
     });

@@ -55,6 +55,14 @@ export const isFigure = (part: Part, text: string): boolean =>
 export const hasFigures = ({ parts, text }: Line): boolean =>
   parts.some((part) => isFigure(part, text));
 
+/** "Join us on Friday, October 2 at 7pm for…" is exact enough to be believed in mid-sentence. */
+function isInvitation(parts: Part[]): boolean {
+  const [day, ...others] = parts.filter(isFullDay);
+  if (day?.weekday === undefined || others.length > 0) return false;
+  const at = parts.indexOf(day);
+  return hasTime({ parts: parts.slice(at + 1, at + 3) });
+}
+
 function ruleOf({ parts, words }: Pick<Line, 'parts' | 'words'>): Repeat | undefined {
   const repeat = words <= 2 && !parts.some(isFullDay) ? repeatOf(parts) : undefined;
   return repeat?.isStated && repeat.weekdays.length <= MOST_WEEKDAYS_OF_A_SERIES
@@ -92,7 +100,9 @@ export function lineWith(line: TextLine & Pick<Line, 'source'>, parts: Part[]): 
   const { text } = line;
   const words = countWords(parts);
   const hasDay = parts.some(isFullDay);
-  const isDate = hasDay ? isProminent(parts, isFullDay) : isSeries(parts, words);
+  const isDate = hasDay
+    ? isProminent(parts, isFullDay) || isInvitation(parts)
+    : isSeries(parts, words);
   const isTimeMark = (part: Part) =>
     words === 0 ? part.kind === 'time' || isCue(part, 'all-day') : isFigureTime(part, text);
   const isTime =

@@ -109,6 +109,23 @@ describe('layouts', () => {
       'days under a month heading',
       `<h2>October 2026</h2>${each('<div><p>{weekday} {day}</p><h3>{title}</h3><p>{time}</p></div>')}`,
     ],
+    ['bare days under a month', `<h2>October</h2>${each('<p>{day} – {title}, {time}</p>')}`],
+    [
+      'dates in headings',
+      each(`<h3>{title} <span>Oct {day}</span></h3><p>{time}</p><p>${BLURB}</p>`),
+    ],
+    [
+      'invitations',
+      each(
+        `<div><h2>{title}</h2><p>Join us on {weekday}, October {day} at {time} for a long night of old songs.</p></div>`,
+      ),
+    ],
+    [
+      'posts with a byline',
+      each(
+        '<div><h2>{title}</h2><time class="published">September 1, 2026</time><p>Oct {day}, {time}</p></div>',
+      ),
+    ],
     [
       'labelled fields',
       each(

@@ -17,7 +17,7 @@ import { withSeasonYears } from './seasons';
 import { withoutSideSections } from './sections';
 import { titleTextOf, whenOf } from './when';
 
-export function linesOf(text: TextLine[], { now, timeZone }: ReadContext): Line[] {
+function linesOf(text: TextLine[], { now, timeZone }: ReadContext): Line[] {
   const isDayFirst = isDayFirstIn(timeZone);
   const lines = text.map((line, source) => readLine({ ...line, source }, isDayFirst));
   const whole = joinFragments(withoutSideSections(lines), isDayFirst);

@@ -76,7 +76,9 @@ function besideDate({ text, parts }: Line): string {
   const after = trimMarks(
     text.slice(stretch.findLast(isMark)?.end, cut?.start).replace(/ at $/, ''),
   );
-  if (before && !isStock(before)) return UNFINISHED.test(before) ? '' : before;
+  const isMidSentence = before !== '' && /^\p{Ll}.{30}/u.test(after);
+  if (isMidSentence || UNFINISHED.test(before)) return '';
+  if (before && !isStock(before)) return before;
   return nextWord < 0 ? '' : after;
 }
 
@@ -113,7 +115,7 @@ function namesItsLink(text: string, href: string | undefined): boolean {
 
 /** A film may be named in stock words, but then its link is marked as a title. */
 const isLinkedTitle = (line: Line, text: string): boolean =>
-  isHinted(line, /title/) &&
+  isHinted(line, /title/, 3) &&
   line.href !== undefined &&
   text.split(' ').length > 2 &&
   !/^(?:view|see|buy|get|back|all) /i.test(text);

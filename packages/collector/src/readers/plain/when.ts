@@ -9,7 +9,8 @@ const styleOf = ({ box }: Line): string => `${box.path} ${box.look}`;
 /** Of a badge and a full date, the fuller is believed; of a date and a sentence, the date. */
 function merit(line: Line, isTitle: boolean): number {
   const days = line.parts.filter(isFullDay);
-  const plainness = line.words === 0 ? 8 : line.words <= LABEL_WORDS ? 6 : 0;
+  const isByline = isHinted(line, /\b(?:published|posted|updated|byline)\b/);
+  const plainness = isByline ? -4 : line.words === 0 ? 8 : line.words <= LABEL_WORDS ? 6 : 0;
   const fullness = [days.length > 0, days.length > 1, days.some(({ year }) => year), hasTime(line)];
   return (isTitle ? -1 : plainness) + fullness.filter(Boolean).length * 1.1;
 }
