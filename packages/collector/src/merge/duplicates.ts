@@ -3,8 +3,8 @@ import { groupBy } from '../group-by';
 import { byTrust, type Slot } from './entry';
 import { sameEvent } from './same-event';
 
-/** Past this many showings in one venue's day, only equal titles are compared. */
-const CROWDED_DAY = 100;
+/** Among more than this many at once, only equal titles are compared, which keeps the cost linear. */
+export const CROWD = 100;
 
 /** One showing, or one span, as every source lists it. */
 export interface Sitting {
@@ -69,9 +69,7 @@ function sittingsOfDay(slots: Slot[]): Sitting[] {
 export function mergeShowings(slots: Slot[]): Sitting[] {
   return [...groupBy(slots, (slot) => slot.date).values()]
     .flatMap((day) =>
-      day.length > CROWDED_DAY
-        ? [...groupBy(day, (slot) => slot.entry.production).values()]
-        : [day],
+      day.length > CROWD ? [...groupBy(day, (slot) => slot.entry.production).values()] : [day],
     )
     .flatMap(sittingsOfDay);
 }

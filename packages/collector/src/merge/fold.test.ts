@@ -57,6 +57,14 @@ describe('one source', () => {
     expect(eventsOf({ own }).map(showingsOf)).toEqual([['1 20:00']]);
   });
 
+  it('still joins duplicates at a venue with hundreds of entries on one day', () => {
+    const own = days(1, 150).flatMap((n) => [
+      allDay(`Exhibition ${n}`, 1, 9),
+      timed(`Band ${n}`, 1),
+    ]);
+    expect(eventsOf({ own, guide: own }, 'gallery')).toHaveLength(300);
+  });
+
   it('keeps different shows that share an id', () => {
     expect(
       eventsOf({

@@ -1,7 +1,14 @@
 import { daysBetween } from '@arts-events/domain/time';
 import { groupBy } from '../group-by';
-import { isSameProduction, mergeShowings, mergeSpans, overlap, type Sitting } from './duplicates';
-import { compareText, type Entry, slotsOf } from './entry';
+import {
+  CROWD,
+  isSameProduction,
+  mergeShowings,
+  mergeSpans,
+  overlap,
+  type Sitting,
+} from './duplicates';
+import { compareText, type Entry, type Slot, slotsOf } from './entry';
 
 /** Showings this many days apart or more belong to a series, not to a run. */
 export const SERIES_GAP_DAYS = 7;
@@ -81,10 +88,22 @@ function reconcileSpan(span: Sitting, runs: Set<Fold>): void {
   runs.add({ production: lead.entry.production, sittings: [span], absorbed });
 }
 
+function withSpans(runs: Fold[], spans: Slot[]): Fold[] {
+  const folds = new Set(runs);
+  for (const span of mergeSpans(spans)) reconcileSpan(span, folds);
+  return [...folds];
+}
+
 /** Sorts one venue's entries into events. */
 export function foldVenue(entries: Entry[]): Fold[] {
   const slots = entries.flatMap(slotsOf);
-  const folds = new Set(foldRuns(mergeShowings(slots.filter((slot) => !slot.isSpan))));
-  for (const span of mergeSpans(slots.filter((slot) => slot.isSpan))) reconcileSpan(span, folds);
-  return [...folds];
+  const runs = foldRuns(mergeShowings(slots.filter((slot) => !slot.isSpan)));
+  const spans = slots.filter((slot) => slot.isSpan);
+  if (spans.length <= CROWD) return withSpans(runs, spans);
+
+  const runsOf = groupBy(runs, (run) => run.production);
+  const spansOf = groupBy(spans, (span) => span.entry.production);
+  return [...new Set([...runsOf.keys(), ...spansOf.keys()])].flatMap((production) =>
+    withSpans(runsOf.get(production) ?? [], spansOf.get(production) ?? []),
+  );
 }

@@ -16,6 +16,10 @@ it('keeps 2,000 occurrences at most, and ends with the last one kept', () => {
   expect([occurrences.length, endsAt]).toEqual([2000, hoursOn(2000)]);
 });
 
+it('gives up past occurrences before coming ones', () => {
+  expect(checkListing(every(1, 3000), hoursOn(2500)).occurrences.at(-1)).toEqual(hoursOn(2999));
+});
+
 it('keeps a recurrence for a year ahead', () => {
   expect(checkListing(every(7 * 24, 200), NOW).occurrences).toHaveLength(53);
 });

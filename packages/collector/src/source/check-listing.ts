@@ -12,6 +12,16 @@ const isReal = (date: Date) => date.getUTCFullYear() > 1800 && date.getUTCFullYe
 export const withoutBlanks = <Fields extends object>(fields: Fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
 
+/** Where there are too many, the oldest past ones go first, and then the furthest ahead. */
+function withinLimits(starts: number[], nowMs: number): number[] {
+  const inReach = starts.filter(
+    (start, index) => index === 0 || start <= nowMs + RECURRENCE_REACH_MS,
+  );
+  const pastCount = inReach.filter((start) => start < nowMs).length;
+  const from = Math.min(pastCount, Math.max(0, inReach.length - MAX_OCCURRENCES));
+  return inReach.slice(from, from + MAX_OCCURRENCES);
+}
+
 /** The listing within our limits, whichever reader made it. Throws if it cannot be an event. */
 export function checkListing(listing: Listing, now: Date): Listing {
   if (!listing.title.trim()) throw new Error('it has no title');
@@ -19,9 +29,7 @@ export function checkListing(listing: Listing, now: Date): Listing {
     throw new Error('its date is not real');
 
   const starts = [...new Set(startsOf(listing).map(Number))].sort((a, b) => a - b);
-  const kept = starts
-    .filter((start, index) => index === 0 || start <= +now + RECURRENCE_REACH_MS)
-    .slice(0, MAX_OCCURRENCES);
+  const kept = withinLimits(starts, +now);
   const lengthMs =
     listing.endsAt && isReal(listing.endsAt) ? +listing.endsAt - Math.max(...starts.slice(-1)) : 0;
   return withoutBlanks({

@@ -2,6 +2,7 @@ import { type Clock, dateAt, instantOf } from '@arts-events/domain/time';
 import type { CatalogVenue, Source } from '../catalog/catalog';
 import { describeError, failedAs, FetchError, type Network } from '../fetch/network';
 import { afterFailure, afterSuccess, flagsOf, wasSound } from '../health/health';
+import type { Listing } from '../listing';
 import type { Preparer } from '../merge/prepare';
 import { addDetails } from './details';
 import { findAndReadFeed } from './find-feed';
@@ -48,6 +49,15 @@ function pageReaderFor(
   };
 }
 
+function willBePublished(listing: Listing, source: Source, prepare: Preparer): boolean {
+  try {
+    return prepare(listing, source) !== null;
+  } catch {
+    // Publishing meets the same error, and names the listing.
+    return false;
+  }
+}
+
 async function absorb(
   source: Source,
   { feed, pages, cutShort }: FeedReading,
@@ -72,7 +82,7 @@ async function absorb(
     fetch: collector.network(source),
     clock,
     pageUrls: [feed.url, ...pages.map(({ memory }) => memory.url)],
-    isWanted: (listing) => prepare(listing, source) !== null,
+    isWanted: (listing) => willBePublished(listing, source, prepare),
   });
 
   const listings = upcoming.map(fullListing);
