@@ -1,0 +1,38 @@
+import { type CheerioAPI, loadBuffer } from 'cheerio';
+import { parseJson } from './json-path';
+import type { ReadContext, Reading, SourceResponse } from './reader';
+
+/** A response, parsed at most once in each form that a reader asks for. */
+export class Page {
+  readonly url: string;
+  readonly body: Buffer;
+  readonly text: string;
+  readonly json: unknown;
+  readonly isHtml: boolean;
+  private readonly charset?: string;
+  private document?: CheerioAPI;
+
+  constructor({ url, body, contentType }: SourceResponse) {
+    this.url = url;
+    this.body = body;
+    this.charset = /charset="?([\w-]+)/i.exec(contentType)?.[1];
+    this.text = new TextDecoder().decode(body);
+    this.json = /^\s*[[{]/.test(this.text) ? parseJson(this.text) : undefined;
+    this.isHtml = this.json === undefined && /<[a-z!]/i.test(this.text);
+  }
+
+  get $(): CheerioAPI {
+    const encoding = { defaultEncoding: 'utf-8', transportLayerEncodingLabel: this.charset };
+    return (this.document ??= loadBuffer(this.body, { encoding }));
+  }
+}
+
+export type Findings = Omit<Reading, 'reader'>;
+
+export interface Reader {
+  id: string;
+  /** Null where the page is not of this reader's kind. */
+  read(page: Page, context: ReadContext): Findings | null;
+  /** The platform's addresses, and the query parameters that a first request should have. */
+  request?: { address: RegExp; query(today: string): Record<string, string> };
+}

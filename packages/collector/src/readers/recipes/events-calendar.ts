@@ -1,0 +1,26 @@
+import type { JsonRecipe } from '../json-recipe';
+
+export const eventsCalendar: JsonRecipe = {
+  id: 'events-calendar',
+  request: { address: /\/tribe\/events\/v1\/events/, query: () => ({ per_page: '50' }) },
+  items: 'events',
+  marker: 'all_day=true|all_day=false|utc_start_date',
+  emptyMarker: 'total_pages=0',
+  title: 'title',
+  // Its UTC times and zone names can disagree with the local time that visitors see.
+  start: ['start_date'],
+  end: 'end_date',
+  isAllDay: 'all_day',
+  uid: 'id',
+  url: 'url',
+  image: 'image.url',
+  description: 'description|excerpt',
+  price: 'cost',
+  genres: 'categories.name',
+  place: 'venue.venue',
+  address: ['venue.address', 'venue.city', 'venue.state|venue.stateprovince|venue.province'],
+  lat: 'venue.geo_lat',
+  lon: 'venue.geo_lng',
+  isOnline: 'is_virtual',
+  next: 'next_rest_url',
+};
