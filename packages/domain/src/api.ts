@@ -1,5 +1,6 @@
 /** The bodies that the server answers with. Request bodies are in `schemas.ts`. */
 import type { FeedEntry } from './feed/arrange';
+import type { FeedEvent } from './feed/response';
 import type { Band } from './ranking/score';
 import type {
   ArtsEvent,
@@ -52,7 +53,7 @@ export interface FeedResponseEntry extends Pick<FeedEntry, 'times'> {
 
 export interface FeedResponseDay {
   date: CalendarDate;
-  events: (FeedResponseEntry & { event: EventSummary })[];
+  events: (FeedResponseEntry & { event: FeedEvent })[];
   /** These recur day after day, so each is given once, in `runs`. */
   runningNow: (FeedResponseEntry & { eventId: string })[];
 }
@@ -64,7 +65,7 @@ export interface FeedResponse {
   /** The last day with any event. */
   catalogEnds: CalendarDate | null;
   days: FeedResponseDay[];
-  runs: EventSummary[];
+  runs: FeedEvent[];
 }
 
 /** By event id, for the same days as a feed page. */

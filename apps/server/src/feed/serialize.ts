@@ -1,5 +1,6 @@
 import type { FeedResponseEntry } from '@arts-events/domain/api';
 import type { FeedEntry } from '@arts-events/domain/feed/arrange';
+import { feedEventOf } from '@arts-events/domain/feed/response';
 import { bandOf } from '@arts-events/domain/ranking/score';
 import type { EventSummary } from '@arts-events/domain/records';
 import { derivedOnce } from '../catalog/derived';
@@ -10,7 +11,7 @@ type ReasonOf = (event: EventSummary) => string | null;
 /** A character for each UTF-8 byte, so that a page is joined and encoded by plain copying. */
 const jsonBytes = (value: unknown) => Buffer.from(JSON.stringify(value)).toString('latin1');
 
-const eventJson = derivedOnce<EventSummary, string>(jsonBytes);
+const eventJson = derivedOnce((event: EventSummary) => jsonBytes(feedEventOf(event)));
 const timesJson = derivedOnce<FeedResponseEntry['times'], string>(jsonBytes);
 
 function entryFields({ event, times, match }: FeedEntry, reasonOf: ReasonOf): string {

@@ -1,3 +1,4 @@
+import { startCollecting } from '../collection/background';
 import type { Context } from '../context';
 import { JOBS } from '../features';
 import { startJobs } from './scheduler';
@@ -18,6 +19,8 @@ function stopSignal(): Promise<void> {
 /** Runs the jobs, and collection if it is on, until the process is told to stop. */
 export async function runUntilStopped(context: Context): Promise<void> {
   const stopJobs = startJobs(context, JOBS);
+  const stopCollecting = context.settings.shouldCollect ? startCollecting(context) : undefined;
   await stopSignal();
   stopJobs();
+  stopCollecting?.();
 }

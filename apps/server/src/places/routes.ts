@@ -7,6 +7,7 @@ import { dateAt } from '@arts-events/domain/time';
 import { object } from 'yup';
 import { authenticate } from '../auth/authenticate';
 import type { CatalogSnapshot } from '../catalog/snapshot';
+import { readLastChecked } from '../collection/status';
 import { HttpError } from '../errors';
 import { searchQuery } from '../http/query';
 import type { Routes } from '../http/routes';
@@ -63,7 +64,7 @@ export const placeRoutes: Routes = (app, { db, catalog, region, clock }) => {
       const snapshot = await catalog.current();
       const isShown = notHiddenBy(await loadViewer(db, snapshot, user));
       const events = comingAt(id, snapshot, clock()).filter(isShown);
-      return { venue, events, lastCheckedAt: null };
+      return { venue, events, lastCheckedAt: await readLastChecked(db, region, id) };
     },
   );
 };

@@ -1,5 +1,6 @@
 import type { ConfigResponse } from '@arts-events/domain/api';
 import { instantOf } from '@arts-events/domain/time';
+import { readEmptyReason } from '../collection/status';
 import { readRevision } from '../collection/store';
 import type { Context } from '../context';
 import type { Routes } from '../http/routes';
@@ -12,7 +13,7 @@ async function configOf(context: Context): Promise<ConfigResponse> {
   const { db, catalog, clock, region, settings, addresses } = context;
   const { snapshot, today } = await catalog.outlook();
   const hasEvents = (snapshot.lastDate ?? '') >= today;
-  const emptyReason = hasEvents ? null : null;
+  const emptyReason = hasEvents ? null : await readEmptyReason(db, region);
   return {
     now: instantOf(clock()),
     isClockShifted: Math.abs(+clock() - Date.now()) > CLOCK_TOLERANCE_MS,

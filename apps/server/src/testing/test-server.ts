@@ -9,6 +9,7 @@ import { buildApp } from '../app';
 import { findSessionUser, saveSession } from '../auth/sessions';
 import { saveEvents } from '../collection/store';
 import { openContext } from '../context';
+import { JOBS } from '../features';
 import { listen } from '../http/listen';
 import { hasPreferences } from '../preferences/queries';
 import { readSettings } from '../settings';
@@ -110,6 +111,7 @@ export async function startTestServer(options = {}) {
     signIn,
     addEvents,
     request,
+    runJob: (name) => JOBS.find((job) => job.name === name).run(context),
     setNow: (moment) => void (now = new Date(moment)),
     setDelay: (delayMs) => void Object.assign(faults, { delayMs }),
     /** A status to answer with, 'drop' to cut each connection, or null to recover. */
