@@ -1,4 +1,12 @@
-import { addDays, dateAt, isCalendarDate, zonedInstant } from '@arts-events/domain/time';
+import {
+  addDays,
+  DAY_MS,
+  dateAt,
+  HOUR_MS,
+  MINUTE_MS,
+  isCalendarDate,
+  zonedInstant,
+} from '@arts-events/domain/time';
 import type { Timing } from '../dates/date-text';
 
 export interface Stamp {
@@ -18,7 +26,7 @@ function offsetOf(written: string): string {
 /** Reads ISO 8601 in its loose forms, or epoch milliseconds, to the minute. */
 export function readStamp(text: string | undefined, zone: string): Stamp | null {
   if (!text) return null;
-  if (/^\d{13}$/.test(text)) return { at: new Date(+text - (+text % 60_000)), hasTime: true };
+  if (/^\d{13}$/.test(text)) return { at: new Date(+text - (+text % MINUTE_MS)), hasTime: true };
   const [, year, month = '', day = '', hour, minute, offset] = ISO.exec(text.trim()) ?? [];
   const date = `${year}-${two(month)}-${two(day)}`;
   if (!isCalendarDate(date) || date < '1900' || date > '2999') return null;
@@ -43,7 +51,7 @@ export function timingBetween(
   const dayEnd = midnight(lastMoment ?? start.at, 1);
   const startsAt = midnight(start.at, 0);
   // Calendars write midnight to 23:59 for an event that has no time.
-  const fillsDays = +start.at === +startsAt && last && +dayEnd - +last.at <= 60_000;
+  const fillsDays = +start.at === +startsAt && last && +dayEnd - +last.at <= MINUTE_MS;
   if (isAllDay || fillsDays) return { startsAt, endsAt: dayEnd, timePrecision: 'all-day' };
   if (!start.hasTime) return { startsAt, timePrecision: 'unknown' };
   const endsAt = last ? (last.hasTime ? last.at : dayEnd) : undefined;
@@ -58,4 +66,14 @@ export function readTiming(
 ): Timing | null {
   const stamp = readStamp(start, zone);
   return stamp && timingBetween(stamp, readStamp(end, zone), zone, isAllDay);
+}
+
+/** The length of an ISO 8601 duration, or 0. */
+export function durationMsOf(text = ''): number {
+  const parts =
+    /^P(?:(\d{1,3})W)?(?:(\d{1,4})D)?(?:T(?:(\d{1,4})H)?(?:(\d{1,5})M)?)?/.exec(text) ?? [];
+  return [7 * DAY_MS, DAY_MS, HOUR_MS, MINUTE_MS].reduce(
+    (sum, unitMs, index) => sum + unitMs * Number(parts[index + 1] ?? 0),
+    0,
+  );
 }

@@ -15,6 +15,7 @@ import { READERS } from './registry';
 
 const PLAIN = 'plain';
 const MARKUP = 'schema-org';
+const FEEDS = ['ical', 'rss'];
 
 export const READER_IDS = [...new Set(READERS.map(({ id }) => id)), PLAIN];
 
@@ -43,7 +44,7 @@ function readKnown(page: Page, context: ReadContext, readerId?: string | null): 
     const findings = reader.read(page, context);
     if (!findings) continue;
     const reading = { reader: reader.id, ...findings };
-    if (findings.listings.length || reader.id === 'ical') return reading;
+    if (findings.listings.length || FEEDS.includes(reader.id)) return reading;
     empty ??= reading;
   }
   return empty;
@@ -80,7 +81,7 @@ export function readResponse(
   const known = readKnown(page, context, readerId);
   if (known?.listings.length)
     return known.reader === MARKUP ? withPlainPage(known, page, context) : known;
-  if (known && (!page.isHtml || known.reader === 'ical')) return known;
+  if (known && (!page.isHtml || FEEDS.includes(known.reader))) return known;
   if (Array.isArray(page.json) && !page.json.length)
     return { reader: readerId ?? PLAIN, listings: [], problems: [] };
   if (!page.isHtml) throw new UnreadableError(`No reader knows the format of ${response.url}.`);

@@ -1,8 +1,63 @@
 import { htmlReader } from './html-recipe';
+import { ical } from './ical/ical';
 import { jsonReader } from './json-recipe';
 import type { Reader } from './page';
+import { afiSilver } from './recipes/afi-silver';
+import { blackCat } from './recipes/black-cat';
+import { capitalBop } from './recipes/capitalbop';
+import { carbonhouse } from './recipes/carbonhouse';
+import { communico } from './recipes/communico';
+import { dice } from './recipes/dice';
+import { eventbrite } from './recipes/eventbrite';
 import { eventsCalendar } from './recipes/events-calendar';
+import { filmbot } from './recipes/filmbot';
+import { imp } from './recipes/imp';
+import { localist } from './recipes/localist';
+import { ovationTix } from './recipes/ovationtix';
+import { plot } from './recipes/plot';
+import { rockhouse } from './recipes/rockhouse';
+import { seeTickets } from './recipes/see-tickets';
+import { squarespace, squarespaceJson } from './recipes/squarespace';
+import { ticketmaster } from './recipes/ticketmaster';
+import { ticketWeb } from './recipes/ticketweb';
+import { trumba } from './recipes/trumba';
 import { unionStage } from './recipes/union-stage';
+import { wix } from './recipes/wix';
+import { rss } from './rss';
+import { schemaOrg } from './schema-org/schema-org';
+
+const JSON_RECIPES = [
+  eventsCalendar,
+  trumba,
+  ticketmaster,
+  capitalBop,
+  plot,
+  communico,
+  localist,
+  ovationTix,
+  eventbrite,
+  dice,
+  wix,
+  squarespaceJson,
+];
+const HTML_RECIPES = [
+  ...unionStage,
+  ...imp,
+  blackCat,
+  afiSilver,
+  filmbot,
+  ...ticketWeb,
+  carbonhouse,
+  rockhouse,
+  seeTickets,
+  squarespace,
+];
 
 /** In the order in which they are tried. */
-export const READERS: Reader[] = [jsonReader(eventsCalendar), ...unionStage.map(htmlReader)];
+export const READERS: Reader[] = [
+  ical,
+  rss,
+  ...JSON_RECIPES.map(jsonReader),
+  ...HTML_RECIPES.map(htmlReader),
+  schemaOrg,
+];

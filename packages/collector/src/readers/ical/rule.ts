@@ -1,0 +1,49 @@
+import { DAY_MS, instantOf } from '@arts-events/domain/time';
+import { RRuleTemporal } from 'rrule-temporal';
+import { UnreadableError } from '../reader';
+
+const PERIOD_DAYS: Record<string, number> = { DAILY: 1, WEEKLY: 7, MONTHLY: 28, YEARLY: 365 };
+const MAX_TIMES_A_DAY = 24;
+const MAX_RULE_STEPS = 15_000;
+const MAX_CALENDAR_STEPS = 150_000;
+
+const compact = (ms: number) => instantOf(ms).replace(/[-:]|\.\d+/g, '');
+
+/** Expands a rule between two wall-clock times, given as if they were UTC. */
+export type Expand = (rule: string, fromMs: number, toMs: number) => number[];
+
+/** The rules of one calendar share an allowance of work, so that no feed can stall a collection. */
+export function createExpander(): Expand {
+  let stepsLeft = MAX_CALENDAR_STEPS;
+  return (rule, fromMs, toMs) => {
+    const periodDays = PERIOD_DAYS[/FREQ=(\w+)/.exec(rule)?.[1] ?? ''];
+    const count = (part: string) =>
+      new RegExp(`${part}=([^;]*)`).exec(rule)?.[1]?.split(',').length ?? 1;
+    if (!periodDays || count('BYHOUR') * count('BYMINUTE') * count('BYSECOND') > MAX_TIMES_A_DAY) {
+      throw new UnreadableError('its rule repeats too often or names no frequency');
+    }
+    if (toMs < fromMs) return [];
+    const periods = Math.ceil((toMs - fromMs) / DAY_MS / periodDays) + 2;
+    const allowance = Math.min(MAX_RULE_STEPS, stepsLeft);
+    if (periods > allowance) throw new UnreadableError('its rule reaches too far back');
+    const parts = rule
+      .split(';')
+      .filter((part) => /^(FREQ|INTERVAL|COUNT|WKST|BY\w+)=./.test(part));
+    const recurrence = new RRuleTemporal({
+      rruleString: `DTSTART:${compact(fromMs)}\nRRULE:${parts.join(';')}`,
+      maxIterations: periods,
+    });
+    const starts: number[] = [];
+    try {
+      recurrence.all(
+        ({ epochMilliseconds }) =>
+          epochMilliseconds <= toMs && starts.push(epochMilliseconds) < allowance,
+      );
+    } catch (error) {
+      // Running out of periods is how a rule with no further dates ends.
+      if (!String(error).includes('Maximum iterations')) throw error;
+    }
+    stepsLeft -= Math.max(periods, starts.length);
+    return starts;
+  };
+}
