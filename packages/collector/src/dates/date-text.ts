@@ -1,7 +1,7 @@
 import { dateAt } from '@arts-events/domain/time';
 import type { ReadContext } from '../readers/reader';
 import { parsePhrase, type Phrase } from './phrase';
-import type { WrittenTime } from './times';
+
 import { type Timing, timingOf } from './timing';
 import { settleYears } from './years';
 
@@ -34,10 +34,4 @@ export function readDateList(texts: string[], context: ReadContext): (Timing | n
 /** Reads one entry's date and time text. Null where it names no day. */
 export function readDateText(text: string, context: ReadContext): Timing | null {
   return readDateList([text], context)[0] ?? null;
-}
-
-/** The start times in a text, for an entry whose day is known from elsewhere. */
-export function readTimeText(text: string, context: ReadContext): WrittenTime[] {
-  const { periods, times } = parsePhrase(text, context.timeZone);
-  return periods[0]?.times ?? times;
 }

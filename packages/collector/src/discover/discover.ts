@@ -72,7 +72,7 @@ class Search {
   }
 
   /** A page that yields nothing may still point to a feed, so its response is handed back. */
-  async try(url: URL, fewestListings = 1): Promise<SourceResponse | undefined> {
+  async readCandidate(url: URL, fewestListings = 1): Promise<SourceResponse | undefined> {
     this.asked.add(addressKey(url));
     let response: SourceResponse | undefined;
     try {
@@ -106,7 +106,7 @@ export async function discoverFeed(
   const wanted = linked.length > 0 ? linked : usualPagesOf(home, site);
   for (let count = 0; count < MOST_EVENT_PAGES; count += 1) {
     const url = search.firstUnasked(wanted);
-    const response = url && (await search.try(url));
+    const response = url && (await search.readCandidate(url));
     if (!response) continue;
     const page = pageOf(response);
     pages.unshift(page);
@@ -116,7 +116,8 @@ export async function discoverFeed(
   for (let count = 0; count < MOST_FEEDS; count += 1) {
     const url = search.firstUnasked(feeds);
     // A calendar file with a single entry is one event's "add to calendar", not a feed.
-    if (url) await search.try(url, /\.ics$|ical/i.test(url.pathname + url.search) ? 2 : 1);
+    if (url)
+      await search.readCandidate(url, /\.ics\b|\bical/i.test(url.pathname + url.search) ? 2 : 1);
   }
   const worth = (candidate: Candidate) => worthOf(candidate, context.now);
   const best = search.candidates.toReversed().toSorted((a, b) => worth(b) - worth(a))[0];

@@ -12,8 +12,9 @@ const LIST_NAMES = [
 const FILLER =
   /\b(?:all|our|the|view|see|browse|full|current|upcoming|public|and tickets|html|php|aspx)\b(?! ?$)|\b(?:html|php|aspx)$/g;
 const OTHER_BUSINESS =
-  /\b(?:past|previous|archives?|private|rent(?:als?)?|host|weddings?|corporate|plan|submit|news|blog|press|shop|donate|subscri\w+|login|account|cart|traveling|online|virtual)\b/;
+  /\b(?:past|previous|archives?|private|rent(?:als?)?|host|weddings?|corporate|plan|submit|news(?! (?:and )?events)|blog|feed|ical|press|shop|donate|subscri\w+|login|account|cart|traveling|online|virtual)\b/;
 const FILE = /\.(?:pdf|jpe?g|png|gif|svg|webp|css|js|ics|xml|rss|json|zip)$/i;
+const EXPORT = /\b(?:ical|feed|rss)\b/i;
 const LONGEST_LIST_NAME_WORDS = 5;
 /** Tried where a menu is drawn by a script and so shows no links. */
 const USUAL_PATHS = ['/events', '/calendar'];
@@ -29,13 +30,8 @@ function rankOfName(text: string): number {
 
 function promiseOf({ url, text }: Link): number {
   const path = url.pathname.split('/').filter(Boolean);
-  const isOtherBusiness = OTHER_BUSINESS.test(foldText(`${text.slice(0, 80)} ${url.pathname}`));
-  if (
-    isOtherBusiness ||
-    FILE.test(url.pathname) ||
-    /feed|ical/i.test(`${path.at(-1)}${url.search}`)
-  )
-    return 0;
+  const words = foldText(`${text.slice(0, 80)} ${path.at(-1) ?? ''}`);
+  if (OTHER_BUSINESS.test(words) || FILE.test(url.pathname) || EXPORT.test(url.search)) return 0;
   const named = rankOfName(text) + rankOfName(path.at(-1) ?? url.hostname.split('.')[0] ?? '');
   return named && named + 1 / (2 + path.length + url.searchParams.size);
 }

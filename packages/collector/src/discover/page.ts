@@ -1,4 +1,4 @@
-import { load } from 'cheerio';
+import { Page as ParsedResponse } from '../readers/page';
 import type { SourceResponse } from '../readers/reader';
 
 export interface Link {
@@ -16,8 +16,7 @@ export interface Page {
 }
 
 export function pageOf(response: SourceResponse): Page {
-  const markup = response.body.toString();
-  const $ = load(markup);
+  const { text: markup, $ } = new ParsedResponse(response);
   const base = URL.parse($('base').attr('href') ?? '', response.url)?.href;
   const links = $('a[href], link[href], iframe, script[src]')
     .toArray()
