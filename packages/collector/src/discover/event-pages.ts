@@ -4,7 +4,7 @@ import { isOwn, type Site, withoutWindow } from './site';
 
 /** What sites call their list, likeliest first. */
 const LIST_NAMES = [
-  /^(?:events?|calendar|events? calendar|calendar of events|whats on|whats happening|happenings)$/,
+  /^(?:events?|calendar|events? calendar|calendar of events|whats ?on|whats happening|happenings)$/,
   /^(?:shows|concerts|performances|exhibit(?:ion)?s|on view|on stage|now (?:playing|showing)|showtimes|schedule|listings|upcoming)$/,
   /\b(?:events|calendar|season|exhibit(?:ion)?s|shows|concerts|performances)\b/,
   /^(?:films|movies|productions|plays|programs|programming|lineup|live music|music|tickets|coming soon|current)$/,
