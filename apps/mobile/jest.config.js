@@ -4,6 +4,9 @@ const [untransformed, ...otherPatterns] = transformIgnorePatterns;
 /** These resolve to ES modules under React Native's export conditions. */
 const ES_MODULES = 'react-redux|@reduxjs|immer|supercluster|kdbush';
 
+// Expo's own fetch is native, and would replace Node's, which tests use to reach the server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 module.exports = {
   preset: 'jest-expo',
   setupFiles: ['<rootDir>/testing/native-modules.js'],

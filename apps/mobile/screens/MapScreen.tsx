@@ -1,7 +1,7 @@
 import { isInRegion, isWithinRadius } from '@arts-events/domain/geo';
 import { addDays } from '@arts-events/domain/time';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { Loadable } from '../components/Loadable';
 import { countOf } from '../components/map/map-props';
@@ -14,8 +14,10 @@ import { VenueMap } from '../components/map/VenueMap';
 import { VenueSheet } from '../components/map/VenueSheet';
 import { Screen } from '../components/Screen';
 import { space } from '../theme/scales';
+import { makeStyles } from '../theme/theme';
 
 export function MapScreen() {
+  const styles = useStyles();
   const position = usePosition();
   const view = useMapView(position);
   const { date, radiusMeters, focused } = view;
@@ -137,9 +139,9 @@ const floating = {
   pointerEvents: 'box-none',
 } as const;
 
-const styles = StyleSheet.create({
-  map: { flex: 1, marginTop: space.xs },
+const useStyles = makeStyles((colors) => ({
+  map: { flex: 1, marginTop: space.xs, borderTopWidth: 1, borderTopColor: colors.divider },
   corner: { ...floating, top: space.md },
   // High enough to leave the map's credit readable.
   summary: { ...floating, left: space.lg, bottom: 36, justifyContent: 'center' },
-});
+}));

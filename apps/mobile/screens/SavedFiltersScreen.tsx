@@ -67,7 +67,7 @@ function SavedFilterCard({ filter }: { filter: OwnFilter }) {
   const actions = (
     <View style={styles.actions}>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={`Rename ${name}`}
         onPress={() => setIsRenaming(true)}
       />
@@ -122,7 +122,7 @@ function RenameDialog({ filter, onSave, onClose }: RenameProps) {
     <Dialog
       isOpen
       onClose={onClose}
-      icon="pencil-outline"
+      icon="create-outline"
       title="Rename filter"
       confirm={{ label: 'Save', onPress: save }}
     >

@@ -8,11 +8,10 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
-    deleteItemAsync: async (key) => void items.delete(key),
-  };
-});
+jest.mock('expo-secure-store', () => require('./phone').modules.secureStore);
+jest.mock('expo-calendar', () => require('./phone').modules.calendar);
+jest.mock('expo-location', () => require('./phone').modules.location);
+jest.mock('expo-notifications', () => require('./phone').modules.notifications);
+jest.mock('expo-task-manager', () => require('./phone').modules.taskManager);
+jest.mock('expo-background-task', () => require('./phone').modules.backgroundTask);
+jest.mock('react-native-maps', () => require('./phone').modules.maps);

@@ -10,9 +10,9 @@ import { useCalendarAccess } from './useCalendarAccess';
 import { useCalendarEntries } from './useCalendarEntries';
 
 const NEWS: Record<CalendarChange, string> = {
-  cancelled: 'This event was cancelled.',
-  removed: 'The venue no longer lists this event.',
-  moved: 'The date or time has changed.',
+  cancelled: 'Cancelled.',
+  removed: 'No longer listed.',
+  moved: 'The date or time changed.',
 };
 
 interface Props {
@@ -40,8 +40,8 @@ export function CalendarChangeBanner({ event, date }: Props) {
               key={entry.id}
               tone="danger"
               icon="calendar-outline"
-              message={`${NEWS[change]} Your calendar still has ${choiceLabel(event, entry.occurrenceAt)}.`}
-              action={{ label: 'Remove entry', onPress: remove }}
+              message={`${NEWS[change]} It’s still in your calendar for ${choiceLabel(event, entry.occurrenceAt)}.`}
+              action={{ label: 'Remove', onPress: remove }}
             />
           )
         );

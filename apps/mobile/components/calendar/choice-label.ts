@@ -1,10 +1,11 @@
 import { formatDate, formatOccurrence } from '@arts-events/domain/display';
+import { entryTimeOf } from '@arts-events/domain/plans';
 import type { EventSummary, Instant } from '@arts-events/domain/records';
-import { isSpan } from '@arts-events/domain/schedule';
+
 import { dateAt } from '@arts-events/domain/time';
 
-/** A showing has a time, and a visit to an exhibition only a day. */
+/** A day alone for what goes in the calendar as a whole day. */
 export const choiceLabel = (event: EventSummary, occurrenceAt: Instant): string =>
-  isSpan(event)
+  entryTimeOf(event, occurrenceAt).isAllDay
     ? formatDate(dateAt(occurrenceAt))
     : formatOccurrence(occurrenceAt, event.timePrecision);

@@ -1,25 +1,39 @@
 import 'leaflet/dist/leaflet.css';
+import { circleAround } from '@arts-events/domain/geo';
+import { createSelector } from '@reduxjs/toolkit';
 import * as L from 'leaflet';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import Supercluster from 'supercluster';
+import { selectVenues } from '../../store/catalog';
 import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/store';
 import { useTheme } from '../../theme/theme';
 import { nameLayer, outlineLayer, type Outlines, positionLayer } from './leaflet-layers';
 import { LeafletMarker } from './LeafletMarker';
 import { clusterLabel, MAP_LABEL, type MapPin, pinLabel, type VenueMapProps } from './map-props';
 import { ClusterFace, PIN_SIZE, PinFace } from './PinFaces';
 
-const MIN_ZOOM = 8;
+const MIN_ZOOM = 9;
 const MAX_ZOOM = 18;
 const TILE_PX = 256;
 const WORLD: [number, number, number, number] = [-180, -90, 180, 90];
 
-export interface LeafletMapProps extends VenueMapProps {
+/** The outlines name neighborhoods only in DC. Others are named where their venues are. */
+const selectSuburbNames = createSelector(
+  [(state: RootState) => state.catalog.neighborhoods, selectVenues],
+  (neighborhoods, venues) =>
+    neighborhoods.flatMap(({ id, name, region }) => {
+      const inside = venues.filter(({ neighborhoodId }) => neighborhoodId === id);
+      return region === 'DC' || inside.length === 0 ? [] : { name, ...circleAround(inside).center };
+    }),
+);
+
+interface LeafletMapProps extends VenueMapProps {
   outlines: Outlines | undefined;
 }
 
 export function LeafletMap(props: LeafletMapProps) {
-  const { colors, scheme, categoryColors } = useTheme();
+  const { colors } = useTheme();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
 
@@ -44,15 +58,10 @@ export function LeafletMap(props: LeafletMapProps) {
     position: 'absolute',
     inset: 0,
     zIndex: 0,
-    background: categoryColors.film.tint,
+    background: colors.divider,
   } as const;
   return (
-    <div
-      ref={container}
-      role="region"
-      aria-label={MAP_LABEL}
-      style={{ ...style, colorScheme: scheme }}
-    >
+    <div ref={container} role="region" aria-label={MAP_LABEL} style={style}>
       <style>{`.leaflet-container .leaflet-control-attribution { background: ${colors.card}; color: ${colors.muted} }`}</style>
       {map && <MapContent map={map} {...props} />}
     </div>
@@ -76,6 +85,7 @@ function MapContent({
 }: LeafletMapProps & { map: L.Map }) {
   const { colors } = useTheme();
   const tileUrl = useAppSelector((state) => state.catalog.config?.tileUrl);
+  const suburbs = useAppSelector(selectSuburbNames);
   const [zoom, setZoom] = useState(MIN_ZOOM);
 
   useEffect(() => {
@@ -103,7 +113,10 @@ function MapContent({
   );
   useLayer(
     map,
-    useMemo(() => drawn && nameLayer(drawn, map, zoom, colors), [drawn, map, zoom, colors]),
+    useMemo(
+      () => drawn && nameLayer(drawn, suburbs, map, colors, zoom),
+      [drawn, suburbs, map, colors, zoom],
+    ),
   );
   useLayer(
     map,

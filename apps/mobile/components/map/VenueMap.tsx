@@ -29,7 +29,7 @@ function regionOf({ center, radiusMeters }: VenueMapProps['camera']): Region {
  * it never does. So it tracks briefly, and a changed pin needs a new key. `cluster` is read by the
  * clustering library.
  */
-function StillMarker(props: MapMarkerProps & { cluster?: boolean }) {
+function StillMarker(props: MapMarkerProps & { cluster?: false }) {
   const [isDrawing, setIsDrawing] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsDrawing(false), DRAWING_MS);
@@ -80,7 +80,8 @@ function SystemMap({
             key={[pin.venue.id, pin.category, pin.eventCount, isFocused, scheme].join()}
             identifier={pin.venue.id}
             coordinate={coordinateOf(pin.venue)}
-            cluster={!isFocused}
+            // With `true`, supercluster would take the pin for an empty cluster and skip it.
+            cluster={isFocused ? false : undefined}
             zIndex={isFocused ? 1 : 0}
             accessibilityLabel={pinLabel(pin)}
             onPress={() => onSelect([pin.venue.id])}

@@ -20,7 +20,7 @@ const NAME_HEIGHT_PX = 40;
 const inLayer = ({ features }: Outlines, layer: OutlineProperties['layer']) =>
   features.filter(({ properties }) => properties.layer === layer);
 
-/** The land is filled, so that what is left of the map's background reads as water. */
+/** The land is filled, so that what is left of the map's background reads as not covered. */
 export function outlineLayer(outlines: Outlines, colors: Colors): L.Layer {
   const draw = (layer: OutlineProperties['layer'], style: L.PathOptions) =>
     L.geoJSON(inLayer(outlines, layer), { style, interactive: false, pane: 'tilePane' });
@@ -30,10 +30,10 @@ export function outlineLayer(outlines: Outlines, colors: Colors): L.Layer {
         color: colors.outline,
         weight: 1,
         opacity: 0.6,
-        fillColor: colors.card,
+        fillColor: colors.page,
         fillOpacity: 1,
       }),
-      draw('district', { color: colors.divider, weight: 1, fill: false }),
+      draw('district', { color: colors.outline, weight: 1, opacity: 0.25, fill: false }),
     ],
     { attribution: OUTLINE_CREDIT },
   );
@@ -43,24 +43,40 @@ function nameMarker(name: string, at: L.LatLng, widthPx: number, colors: Colors)
   const text = document.createElement('div');
   text.textContent = name;
   text.ariaHidden = 'true';
-  text.style.cssText = `font: ${typography.tag.fontSize}px system-ui; color: ${colors.placeholder}; text-align: center; white-space: nowrap`;
+  text.style.cssText = `font-size: ${typography.tag.fontSize}px; color: ${colors.placeholder}; text-align: center; white-space: nowrap`;
   const icon = L.divIcon({
     html: text,
     className: '',
     iconSize: [widthPx, typography.tag.lineHeight],
+    // Low enough to clear a pin on the same spot.
+    iconAnchor: [widthPx / 2, -NAME_HEIGHT_PX / 2],
   });
   return L.marker(at, { icon, interactive: false, keyboard: false, pane: 'overlayPane' });
 }
 
-const centerOf = (outline: Outline) => L.geoJSON(outline).getBounds().getCenter();
+type PlaceName = Point & { name: string };
+
+function placeNameOf(outline: Outline): PlaceName {
+  const { lat, lng } = L.geoJSON(outline).getBounds().getCenter();
+  return { name: outline.properties.name, lat, lon: lng };
+}
 
 /** Neighborhoods from close up and counties from afar, leaving out names that would overlap. */
-export function nameLayer(outlines: Outlines, map: L.Map, zoom: number, colors: Colors): L.Layer {
+export function nameLayer(
+  outlines: Outlines,
+  suburbs: PlaceName[],
+  map: L.Map,
+  colors: Colors,
+  zoom: number,
+): L.Layer {
   const names = L.layerGroup();
   const taken: L.Bounds[] = [];
-  const isClose = zoom >= NEIGHBORHOOD_NAMES_FROM_ZOOM;
-  for (const outline of inLayer(outlines, isClose ? 'label' : 'jurisdiction')) {
-    const [{ name }, at] = [outline.properties, centerOf(outline)];
+  const places =
+    zoom >= NEIGHBORHOOD_NAMES_FROM_ZOOM
+      ? [...suburbs, ...inLayer(outlines, 'label').map(placeNameOf)]
+      : inLayer(outlines, 'jurisdiction').map(placeNameOf);
+  for (const { name, lat, lon } of places) {
+    const at = L.latLng(lat, lon);
     const widthPx = (name.length + 2) * LETTER_WIDTH_PX;
     const [middle, half] = [map.project(at, zoom), L.point(widthPx / 2, NAME_HEIGHT_PX / 2)];
     const box = L.bounds(middle.subtract(half), middle.add(half));

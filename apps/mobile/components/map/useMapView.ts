@@ -19,7 +19,7 @@ export function useMapView(position: Point | null) {
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
   const venues = useAppSelector((state) => state.catalog.venues);
-  const [pickedDate, setPickedDate] = useState(today);
+  const [pickedDate, setPickedDate] = useState<CalendarDate | null>(null);
   const [radiusMeters, setRadiusMeters] = useState<number | null>(null);
   const [focused, setFocused] = useState<EventSummary>();
   const [camera, setCamera] = useState<Circle>({ center: DOWNTOWN_DC, radiusMeters: CITY_METERS });
@@ -39,13 +39,13 @@ export function useMapView(position: Point | null) {
   useShownEvent((event) => {
     const venue = venues[event.venueId];
     setFocused(event);
-    setPickedDate(nextDateOf(event, now) ?? today);
+    setPickedDate(nextDateOf(event, now));
     setRadiusMeters(null);
     if (venue) setCamera({ center: venue, radiusMeters: BLOCK_METERS });
   });
 
   return {
-    date: pickedDate > today ? pickedDate : today,
+    date: pickedDate && pickedDate > today ? pickedDate : today,
     radiusMeters: hasPosition ? radiusMeters : null,
     focused,
     camera,
