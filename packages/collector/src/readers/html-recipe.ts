@@ -19,10 +19,10 @@ export type Spot =
       pattern?: RegExp;
     };
 
-const TEXTS = ['title', 'description', 'price', 'place', 'address'] as const;
+const TEXTS = ['title', 'price', 'place', 'address'] as const;
 
 export interface HtmlRecipe extends Partial<
-  Record<(typeof TEXTS)[number] | 'genres' | 'performers', Spot>
+  Record<(typeof TEXTS)[number] | 'description' | 'genres' | 'performers', Spot>
 > {
   id: string;
   /** A selector that only this site or platform's pages match. */
@@ -41,6 +41,8 @@ export interface HtmlRecipe extends Partial<
   /** A selector that matches only in a sold-out card. */
   soldOut?: string;
   next?: Spot;
+  /** For lists that load more by script: the next address, given how many cards this page has. */
+  more?(url: URL, cardCount: number): string | undefined;
   /** The page is one event's own. */
   isDetail?: boolean;
 }
@@ -70,6 +72,7 @@ function entryOf(card: Card, recipe: HtmlRecipe, zone: string): Entry {
     timing: readTiming(all(recipe.start)[0], all(recipe.end)[0], zone),
     url: recipe.isDetail ? undefined : all({ select: recipe.link ?? 'a', attribute: 'href' })[0],
     image: pictures.find((link) => !link.startsWith('data:')),
+    description: all(recipe.description).join('<br>'),
     genres: all(recipe.genres),
     performers: all(recipe.performers).flatMap((names) => inlineText(names).split(', ')),
     status: all(recipe.status).map(inlineText).join(' '),
@@ -105,6 +108,8 @@ export const htmlReader = (recipe: HtmlRecipe): Reader => ({
       const entry = entryOf(card, recipe, context.timeZone);
       return { ...entry, timing: entry.timing ?? written[index] ?? null };
     });
-    return findingsOf(entries, page.url, valuesIn(page.$.root(), recipe.next)[0]);
+    const nextUrl =
+      valuesIn(page.$.root(), recipe.next)[0] ?? recipe.more?.(new URL(page.url), cards.length);
+    return findingsOf(entries, page.url, nextUrl);
   },
 });

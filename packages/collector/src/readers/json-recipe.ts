@@ -1,7 +1,7 @@
 import { readDateList } from '../dates/date-text';
 import { type Entry, findingsOf } from './entry';
 import { inlineText } from './html-text';
-import { textAt, textsAt, valuesAt } from './json-path';
+import { isObject, textAt, textsAt, valuesAt } from './json-path';
 import { readTiming } from './machine-time';
 import type { Page, Reader } from './page';
 
@@ -28,6 +28,10 @@ export interface JsonRecipe extends Partial<Record<Field, string>> {
   /** Where the data is inside a page: by default, the whole response. */
   embedded?(page: Page): unknown;
   items: string;
+  /** Where an item holds several showings: each becomes an item, with itself at `showing`. */
+  showings?: string;
+  /** Builds the address of an item's page, where the item has only an id. */
+  link?(item: unknown, data: unknown): string;
   /** A path that only this platform's items have. */
   marker: string;
   /** A path that an answer with no items still has. */
@@ -42,6 +46,13 @@ export interface JsonRecipe extends Partial<Record<Field, string>> {
 
 const joined = (item: unknown, paths: string[] = [], separator = ' ') =>
   paths.flatMap((path) => textAt(item, path) ?? []).join(separator);
+
+function itemsOf(data: unknown, { items, showings }: JsonRecipe): unknown[] {
+  const found = valuesAt(data, items).filter(isObject);
+  return showings
+    ? found.flatMap((item) => valuesAt(item, showings).map((showing) => ({ ...item, showing })))
+    : found;
+}
 
 function entryOf(item: unknown, recipe: JsonRecipe, zone: string): Entry {
   const has = (path?: string) => valuesAt(item, path).length > 0;
@@ -77,7 +88,7 @@ export const jsonReader = (recipe: JsonRecipe): Reader => ({
   request: recipe.request,
   read(page, context) {
     const data = page.json ?? recipe.embedded?.(page);
-    const items = valuesAt(data, recipe.items);
+    const items = itemsOf(data, recipe);
     if (!valuesAt(items, recipe.marker).length && !valuesAt(data, recipe.emptyMarker).length)
       return null;
     const written = recipe.when
@@ -88,7 +99,11 @@ export const jsonReader = (recipe: JsonRecipe): Reader => ({
       : [];
     const entries = items.map((item, index) => {
       const entry = entryOf(item, recipe, context.timeZone);
-      return { ...entry, timing: entry.timing ?? written[index] ?? null };
+      return {
+        ...entry,
+        url: recipe.link?.(item, data) ?? entry.url,
+        timing: entry.timing ?? written[index] ?? null,
+      };
     });
     const { next } = recipe;
     const nextUrl = typeof next === 'function' ? next(data, new URL(page.url)) : textAt(data, next);

@@ -14,9 +14,12 @@ export class Page {
 
   constructor({ url, body, contentType }: SourceResponse) {
     this.url = url;
-    this.body = body;
+
     this.charset = /charset="?([\w-]+)/i.exec(contentType)?.[1];
     this.text = new TextDecoder().decode(body);
+    // "Load more" requests answer with HTML inside a JSON string.
+    const fragment = this.text.startsWith('"') && parseJson(this.text);
+    this.body = typeof fragment === 'string' ? Buffer.from(fragment) : body;
     this.json = /^\s*[[{]/.test(this.text) ? parseJson(this.text) : undefined;
     this.isHtml = this.json === undefined && /<[a-z!]/i.test(this.text);
   }
@@ -34,5 +37,9 @@ export interface Reader {
   /** Null where the page is not of this reader's kind. */
   read(page: Page, context: ReadContext): Findings | null;
   /** The platform's addresses, and the query parameters that a first request should have. */
-  request?: { address: RegExp; query(today: string): Record<string, string> };
+  request?: {
+    address: RegExp;
+    query(today: string): Record<string, string>;
+    headers?(url: URL): Record<string, string>;
+  };
 }

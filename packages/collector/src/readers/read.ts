@@ -15,6 +15,7 @@ import { READERS } from './registry';
 
 const PLAIN = 'plain';
 const MARKUP = 'schema-org';
+const FEW_LISTINGS = 5;
 const FEEDS = ['ical', 'rss'];
 
 export const READER_IDS = [...new Set(READERS.map(({ id }) => id)), PLAIN];
@@ -33,7 +34,7 @@ export function firstRequest(
   for (const [name, value] of Object.entries(query)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, value);
   }
-  return { url: url.href };
+  return { url: url.href, headers: reader?.request?.headers?.(url) };
 }
 
 function readKnown(page: Page, context: ReadContext, readerId?: string | null): Reading | null {
@@ -61,9 +62,9 @@ const countComing = ({ listings }: Findings, { now }: ReadContext) =>
 /** Markup that is stale, or covers little of the page, is filled in from what the page shows. */
 function withPlainPage(marked: Reading, page: Page, context: ReadContext): Reading {
   const coming = countComing(marked, context);
-  if (coming > 3) return marked;
+  if (coming >= FEW_LISTINGS) return marked;
   const plain = readPlainPage(page.$, page.url, context);
-  if (countComing(plain, context) < Math.max(3, 3 * coming)) return marked;
+  if (countComing(plain, context) < Math.max(FEW_LISTINGS, 3 * coming)) return marked;
   const key = ({ title, startsAt }: Listing) =>
     `${title.toLowerCase()} ${dateAt(startsAt, context.timeZone)}`;
   const known = new Set(marked.listings.map(key));

@@ -3,11 +3,13 @@ import { ical } from './ical/ical';
 import { jsonReader } from './json-recipe';
 import type { Reader } from './page';
 import { afiSilver } from './recipes/afi-silver';
+import { agile } from './recipes/agile';
 import { blackCat } from './recipes/black-cat';
 import { capitalBop } from './recipes/capitalbop';
 import { carbonhouse } from './recipes/carbonhouse';
 import { communico } from './recipes/communico';
 import { dice } from './recipes/dice';
+import { elfsight } from './recipes/elfsight';
 import { eventbrite } from './recipes/eventbrite';
 import { eventsCalendar } from './recipes/events-calendar';
 import { filmbot } from './recipes/filmbot';
@@ -37,6 +39,8 @@ const JSON_RECIPES = [
   ovationTix,
   eventbrite,
   dice,
+  agile,
+  elfsight,
   wix,
   squarespaceJson,
 ];

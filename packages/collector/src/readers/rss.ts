@@ -18,10 +18,12 @@ function timingOf(item: Item, context: ReadContext): Timing | null {
   const when = child(item, 'gd:when');
   const day = field(item, 'mec:startDate', 'calendarEvent:EventDates');
   const hours = field(item, 'mec:startHour', 'calendarEvent:EventTimes') ?? '';
-  const start = when.attr('startTime') ?? field(item, 'ev:startdate', 'xCal:dtstart');
+  const start =
+    when.attr('startTime') ??
+    field(item, 'ev:startdate', 'xCal:dtstart', 'event_listing:start_date');
   const marked = readTiming(
     start,
-    when.attr('endTime') ?? field(item, 'ev:enddate', 'xCal:dtend'),
+    when.attr('endTime') ?? field(item, 'ev:enddate', 'xCal:dtend', 'event_listing:end_date'),
     context.timeZone,
   );
   if (marked) return marked;

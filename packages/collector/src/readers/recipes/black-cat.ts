@@ -7,7 +7,7 @@ export const blackCat: HtmlRecipe = {
   title: '.headline',
   when: ['.date', '.show-text'],
   image: '.band-photo-sm img',
-  description: { select: '.show-details' },
+  description: '.support',
   status: '.show-text',
   soldOut: 'img[src*="sold"]',
 };

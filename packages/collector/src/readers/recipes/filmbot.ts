@@ -12,4 +12,5 @@ export const filmbot: HtmlRecipe = {
     '+ .showtimes .showtime',
   ],
   description: '.show__description',
+  soldOut: '+ .showtimes:has(.sold-out):not(:has(.showtime:not(.sold-out)))',
 };

@@ -1,6 +1,19 @@
+import { textsAt } from '../json-path';
 import type { JsonRecipe } from '../json-recipe';
 
 const custom = (label: string) => `customFields.label=${label}.value`;
+
+const FULL_ANSWER = 200;
+
+/** A full answer may have been cut short, so the next one starts on its last day. */
+function afterFullAnswer(data: unknown, url: URL): string | undefined {
+  const starts = textsAt(data, 'startDateTime');
+  const lastDay = starts.at(-1)?.slice(0, 10).replaceAll('-', '') ?? '';
+  if (starts.length < FULL_ANSWER || lastDay <= (url.searchParams.get('startdate') ?? ''))
+    return undefined;
+  url.searchParams.set('startdate', lastDay);
+  return url.href;
+}
 
 export const trumba: JsonRecipe = {
   id: 'trumba',
@@ -24,4 +37,5 @@ export const trumba: JsonRecipe = {
   isOnline: 'locationType=Online',
   isCancelled: 'canceled',
   isSoldOut: 'reservationFull',
+  next: afterFullAnswer,
 };

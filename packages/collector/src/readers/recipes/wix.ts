@@ -1,4 +1,4 @@
-import { parseJson } from '../json-path';
+import { parseJson, textAt } from '../json-path';
 import type { JsonRecipe } from '../json-recipe';
 
 export const wix: JsonRecipe = {
@@ -11,6 +11,7 @@ export const wix: JsonRecipe = {
   start: ['scheduling.config.startDate'],
   end: 'scheduling.config.endDate',
   uid: 'id',
+  link: (item) => `/event-details/${textAt(item, 'slug')}`,
   image: 'mainImage.url',
   description: 'description',
   price: 'registration.ticketing.lowestPrice',

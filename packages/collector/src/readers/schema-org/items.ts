@@ -1,9 +1,10 @@
 import type { Cheerio, CheerioAPI } from 'cheerio';
-import type { Element } from 'domhandler';
+import type { AnyNode } from 'domhandler';
 import { isObject, type JsonObject, parseJson, textsAt } from '../json-path';
 
 const EVENT_TYPE = /(?<!Broadcast|Delivery|Publication)Event$|Festival$|EventSeries$/;
 const SCOPE = '[itemscope], [typeof]';
+const WRAPPER = /(?:\/\/|\/\*)? ?(?:<!\[CDATA\[|\]\]>)(?: ?\*\/)?|<!--|-->/g;
 const MAX_DEPTH = 12;
 
 function eventsIn(value: unknown, depth = 0): JsonObject[] {
@@ -26,19 +27,12 @@ export function jsonLdEvents($: CheerioAPI): JsonObject[] {
       const text = $(script)
         .text()
         .replace(/\p{Cc}/gu, ' ');
-      return eventsIn(
-        parseJson(
-          text.slice(
-            text.search(/\{|\[\s*\{/),
-            Math.max(text.lastIndexOf('}'), text.search(/(?<=\}\s{0,99})\][^}]*$/)) + 1,
-          ),
-        ),
-      );
+      return eventsIn(parseJson(text.replace(WRAPPER, '').trim().replace(/;$/, '')));
     });
 }
 
-function itemOf($: CheerioAPI, scope: Cheerio<Element>, depth = 0): JsonObject {
-  const item: Record<string, unknown[]> = Object.create(null) as Record<string, unknown[]>;
+function itemOf($: CheerioAPI, scope: Cheerio<AnyNode>, depth = 0): JsonObject {
+  const item = new Map<string, unknown[]>();
   for (const element of scope.find('[itemprop], [property]')) {
     const node = $(element);
     if (node.parent().closest(SCOPE)[0] !== scope[0]) continue;
@@ -46,11 +40,12 @@ function itemOf($: CheerioAPI, scope: Cheerio<Element>, depth = 0): JsonObject {
     const name = (itemprop ?? property ?? '').replace(/^\w+:/, '');
     const link = name === 'name' ? undefined : (href ?? src);
     const isItem = node.is(SCOPE) && depth < MAX_DEPTH;
-    (item[name] ??= []).push(
-      isItem ? itemOf($, node, depth + 1) : (content ?? datetime ?? link ?? node.html()?.trim()),
-    );
+    const value = isItem
+      ? itemOf($, node, depth + 1)
+      : (content ?? datetime ?? link ?? node.html()?.trim());
+    item.set(name, [...(item.get(name) ?? []), value]);
   }
-  return item;
+  return Object.fromEntries(item);
 }
 
 /** Microdata and RDFa events. One without a name takes that of the item around it, such as a film. */

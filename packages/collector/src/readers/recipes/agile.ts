@@ -1,0 +1,20 @@
+import type { JsonRecipe } from '../json-recipe';
+
+export const agile: JsonRecipe = {
+  id: 'agile',
+  request: {
+    address: /\/websales\/feed\.ashx/i,
+    query: () => ({ showslist: 'true', format: 'json' }),
+  },
+  items: 'ArrayOfShows',
+  showings: 'CurrentShowings',
+  marker: 'showing.StartDate',
+  title: 'Name',
+  start: ['showing.StartDate'],
+  end: 'showing.EndDate',
+  uid: 'showing.ID',
+  url: 'InfoLink',
+  image: 'EventImage',
+  description: 'ShortDescription',
+  place: 'showing.Venue.Name',
+};
