@@ -136,7 +136,7 @@ it('refuses a third alert, and sends none twice, when two workers race without t
   await announce(jazz('One'), jazz('Two'), jazz('Three'));
   await Promise.all(
     [server, other, server, other].map(async ({ context }) => {
-      await scoreAnnouncements(context);
+      await scoreAnnouncements(context, outboxSender);
       await releaseHeldAlerts(context, outboxSender);
     }),
   );

@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { withUserLock } from '../db/user-lock';
 import { HttpError } from '../errors';
-import { openMatcher } from './matcher';
+import { readMatches } from './matcher';
 import { pushTokenId } from './push-tokens';
 import { readAlertSettings } from './settings';
 
@@ -34,20 +34,19 @@ async function readOutbox(db: Database, deviceId: string): Promise<Waiting[]> {
 
 /** Those that still match, best first, worded from the event as it stands now. */
 async function recheck(context: Context, userId: string, waiting: Waiting[]): Promise<Alert[]> {
-  const matcher = await openMatcher(context);
-  const matchesOf = await matcher.read([userId]);
-  return matchesOf(userId, matcher.alertable(waiting.map(({ eventId }) => eventId))).flatMap(
-    ({ event }) => {
-      const text = alertText(
-        event,
-        context.catalog.places.venueNameOf(event.venueId),
-        context.clock(),
-      );
-      return waiting
-        .filter(({ eventId }) => eventId === event.id)
-        .map((one) => ({ ...one, ...text }));
-    },
-  );
+  await context.catalog.refresh();
+  const eventIds = waiting.map(({ eventId }) => eventId);
+  const matchesOf = await readMatches(context, [userId]);
+  return matchesOf(userId, eventIds).flatMap(({ event }) => {
+    const text = alertText(
+      event,
+      context.catalog.places.venueNameOf(event.venueId),
+      context.clock(),
+    );
+    return waiting
+      .filter(({ eventId }) => eventId === event.id)
+      .map((one) => ({ ...one, ...text }));
+  });
 }
 
 /** An alert that another of the person's devices collected today is not counted again. */

@@ -9,7 +9,7 @@ export const alertJob: Job = {
   schedule: '0 * * * * *',
   run: (context) =>
     withLease(context, 'alerts', async () => {
-      await scoreAnnouncements(context);
+      await scoreAnnouncements(context, outboxSender);
       await releaseHeldAlerts(context, outboxSender);
     }),
 };

@@ -1,33 +1,38 @@
-import { type AlertMatch, isAlertable, strongMatches } from '@arts-events/domain/alerts';
-import type { EventSummary } from '@arts-events/domain/records';
+import {
+  type AlertMatch,
+  type AlertReader,
+  isAlertable,
+  strongMatches,
+} from '@arts-events/domain/alerts';
 import type { Context } from '../context';
 import { loadPeople } from '../ranking/people';
 
-export interface Matcher {
-  /** Those that are still worth an alert to someone, as they stand now. */
-  alertable(eventIds: string[]): EventSummary[];
-  /** Reads these people's taste as it stands now. */
-  read(userIds: string[]): Promise<(userId: string, events: EventSummary[]) => AlertMatch[]>;
-}
+/** Those of the events that are worth an alert to this person, best first. */
+export type MatchesOf = (userId: string, eventIds: string[]) => AlertMatch[];
 
-/** Deciding, sending and delivering all ask this, so each sees what changed since the last. */
-export async function openMatcher({ db, catalog, clock }: Context): Promise<Matcher> {
-  await catalog.refresh();
+/**
+ * Reads these people's taste and the events as they stand now. Scoring, sending and delivering all
+ * ask this, so each sees what changed since the last. Refresh the catalog first.
+ */
+export async function readMatches(
+  { db, catalog, clock }: Context,
+  userIds: string[],
+): Promise<MatchesOf> {
   const outlook = await catalog.outlook();
   const { snapshot } = outlook;
-  return {
-    alertable: (eventIds) =>
-      [...new Set(eventIds.flatMap((id) => snapshot.event(id) ?? []))].filter((event) =>
-        isAlertable(event, clock()),
-      ),
-    async read(userIds) {
-      const people = await loadPeople(db, snapshot, userIds);
-      return (userId, events) => {
-        const person = people.get(userId);
-        if (!person) return [];
-        const reader = { ranking: outlook.rank(person.taste), places: person.preferences };
-        return strongMatches(events, reader, snapshot.places.neighborhoodOf);
-      };
-    },
+  const now = clock();
+  const readers = new Map<string, AlertReader>();
+  for (const [userId, { taste, preferences }] of await loadPeople(db, snapshot, userIds)) {
+    readers.set(userId, { ranking: outlook.rank(taste), places: preferences });
+  }
+  return (userId, eventIds) => {
+    const reader = readers.get(userId);
+    if (!reader) return [];
+    const events = new Set(
+      eventIds.map((id) => snapshot.event(id)).filter((event) => event !== undefined),
+    );
+    return strongMatches([...events], reader, snapshot.places.neighborhoodOf).filter(({ event }) =>
+      isAlertable(event, now),
+    );
   };
 }

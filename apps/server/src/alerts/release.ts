@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type AlertMatch,
   type AlertSettings,
   capDayStart,
   fitUnderCap,
@@ -10,7 +9,7 @@ import { instantOf } from '@arts-events/domain/time';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { forEachBatch } from './batches';
-import { openMatcher } from './matcher';
+import { type MatchesOf, readMatches } from './matcher';
 import { recipients } from './push-tokens';
 import type { AlertSender } from './sender';
 import { readAlertSettings } from './settings';
@@ -19,8 +18,7 @@ interface Release {
   userIds: string[];
   now: Date;
   settingsOf(userId: string): AlertSettings;
-  /** Those of the events that still match, best first. */
-  recheck(userId: string, eventIds: string[]): AlertMatch[];
+  recheck: MatchesOf;
 }
 
 const eventIdsOf = (rows: { user_id: string; event_id: string }[], userId: string) =>
@@ -78,9 +76,22 @@ async function send(transaction: Database, release: Release, sender: AlertSender
 }
 
 /** Outside a person's quiet hours, sends their best held matches and drops the rest. */
+export async function releaseTo(
+  { db, clock }: Context,
+  sender: AlertSender,
+  candidateIds: string[],
+  read: (userIds: string[]) => Promise<MatchesOf>,
+): Promise<void> {
+  const now = clock();
+  const settingsOf = await readAlertSettings(db, candidateIds);
+  const userIds = candidateIds.filter((userId) => !isQuietAt(settingsOf(userId), now));
+  if (userIds.length === 0) return;
+  const release = { userIds, now, settingsOf, recheck: await read(userIds) };
+  await db.transaction().execute((transaction) => send(transaction, release, sender));
+}
+
 export async function releaseHeldAlerts(context: Context, sender: AlertSender): Promise<void> {
-  const { db, clock } = context;
-  const waiting = await db
+  const waiting = await context.db
     .selectFrom('match_scores')
     .select('user_id as id')
     .distinct()
@@ -89,16 +100,8 @@ export async function releaseHeldAlerts(context: Context, sender: AlertSender): 
     .execute();
   if (waiting.length === 0) return;
 
-  const matcher = await openMatcher(context);
-  await forEachBatch(waiting, async (batch) => {
-    const now = clock();
-    const settingsOf = await readAlertSettings(db, batch);
-    const userIds = batch.filter((userId) => !isQuietAt(settingsOf(userId), now));
-    if (userIds.length === 0) return;
-    const matchesOf = await matcher.read(userIds);
-    const recheck = (userId: string, ids: string[]) => matchesOf(userId, matcher.alertable(ids));
-    await db
-      .transaction()
-      .execute((transaction) => send(transaction, { userIds, now, settingsOf, recheck }, sender));
-  });
+  await context.catalog.refresh();
+  await forEachBatch(waiting, (batch) =>
+    releaseTo(context, sender, batch, (userIds) => readMatches(context, userIds)),
+  );
 }

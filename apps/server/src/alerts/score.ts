@@ -2,8 +2,10 @@ import { DAY_MS, instantOf } from '@arts-events/domain/time';
 import { inBatches } from '../collection/batches';
 import type { Context } from '../context';
 import { forEachBatch } from './batches';
-import { openMatcher } from './matcher';
+import { readMatches } from './matcher';
 import { recipients } from './push-tokens';
+import { releaseTo } from './release';
+import type { AlertSender } from './sender';
 
 /** After a longer outage, an announcement is no longer news. */
 const NEWS_LIFETIME_MS = 2 * DAY_MS;
@@ -12,7 +14,7 @@ const NEWS_LIFETIME_MS = 2 * DAY_MS;
  * Holds an alert for each strong match between a person and a newly announced event. Events are
  * marked as scored last, so a run that is cut short is repeated, which changes nothing.
  */
-export async function scoreAnnouncements(context: Context): Promise<void> {
+export async function scoreAnnouncements(context: Context, sender: AlertSender): Promise<void> {
   const { db, clock } = context;
   const announced = await db
     .selectFrom('events')
@@ -22,13 +24,13 @@ export async function scoreAnnouncements(context: Context): Promise<void> {
     .execute();
   if (announced.length === 0) return;
 
-  const matcher = await openMatcher(context);
-  const events = matcher.alertable(announced.map((row) => row.event_id));
+  await context.catalog.refresh();
+  const eventIds = announced.map((row) => row.event_id);
   await forEachBatch(await recipients(db).execute(), async (userIds) => {
-    const matchesOf = await matcher.read(userIds);
+    const matchesOf = await readMatches(context, userIds);
     const held = { computed_at: instantOf(clock()), is_held: 1 };
     const rows = userIds.flatMap((userId) =>
-      matchesOf(userId, events).map(({ event, match }) => ({
+      matchesOf(userId, eventIds).map(({ event, match }) => ({
         user_id: userId,
         event_id: event.id,
         score: match.score,
@@ -42,6 +44,8 @@ export async function scoreAnnouncements(context: Context): Promise<void> {
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     }
+    // Sent while these rankings are at hand, since making them is most of the cost.
+    if (rows.length > 0) await releaseTo(context, sender, userIds, async () => matchesOf);
   });
   for (const batch of inBatches(announced)) {
     await db
