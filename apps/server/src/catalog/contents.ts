@@ -30,26 +30,32 @@ export const NO_CONTENTS: Contents = {
   aliases: new Map(),
 };
 
-/** Descriptions stay in the database. Fields that vary least come together, to compress better. */
+/**
+ * Descriptions stay in the database. Spelling the fields out gives every summary one compact shape,
+ * which ranking reads much faster, and puts those that vary least together, to compress better.
+ */
 function datedSummaryOf(event: ArtsEvent): DatedEvent {
-  const { id, imageUrl, title, performers, tags, venueId, category, priceText, isFree } = event;
-  const { isSoldOut, status, seriesKey, isLongRunning, timePrecision } = event;
-  const { endsAt, startsAt, occurrences } = event;
   return {
     event: {
-      ...{ id, imageUrl, title, performers, tags, venueId, category, priceText, isFree },
-      ...{
-        isSoldOut,
-        status,
-        seriesKey,
-        isLongRunning,
-        timePrecision,
-        endsAt,
-        startsAt,
-        occurrences,
-      },
+      id: event.id,
+      imageUrl: event.imageUrl,
+      title: event.title,
+      performers: event.performers,
+      tags: event.tags,
+      venueId: event.venueId,
+      category: event.category,
+      priceText: event.priceText,
+      isFree: event.isFree,
+      isSoldOut: event.isSoldOut,
+      status: event.status,
+      seriesKey: event.seriesKey,
+      isLongRunning: event.isLongRunning,
+      timePrecision: event.timePrecision,
+      endsAt: event.endsAt,
+      startsAt: event.startsAt,
+      occurrences: event.occurrences,
     },
-    firstDate: dateAt(startsAt),
+    firstDate: dateAt(event.startsAt),
     lastDate: lastDateOf(event),
   };
 }

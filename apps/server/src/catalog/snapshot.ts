@@ -1,3 +1,4 @@
+import { groupBy } from '@arts-events/collector/group-by';
 import { type ScheduledDay, scheduleDays } from '@arts-events/domain/feed/days';
 import type { RankingStats } from '@arts-events/domain/ranking/stats';
 import type { CalendarDate, EventSummary } from '@arts-events/domain/records';
@@ -7,11 +8,15 @@ import { LRUCache } from 'lru-cache';
 import type { Contents, DatedEvent } from './contents';
 import type { Places } from './places';
 
+const lastingTo = (date: CalendarDate, events: DatedEvent[]) =>
+  events.filter(({ lastDate }) => lastDate >= date).map(({ event }) => event);
+
 /** The events at one revision of the database. It never changes, so what it works out is kept. */
 export class CatalogSnapshot {
   /** The last day with any event. */
   readonly lastDate: CalendarDate | null = null;
   private readonly listed: DatedEvent[] = [];
+  private readonly listedByVenue: Map<string, DatedEvent[]>;
   private readonly schedules = new LRUCache<string, ScheduledDay[]>({ max: 40 });
 
   constructor(
@@ -24,6 +29,7 @@ export class CatalogSnapshot {
       this.listed.push(dated);
       if (dated.lastDate > (this.lastDate ?? '')) this.lastDate = dated.lastDate;
     }
+    this.listedByVenue = groupBy(this.listed, ({ event }) => event.venueId);
   }
 
   /** Follows merges, so the answer's id may not be the one asked for. */
@@ -33,11 +39,17 @@ export class CatalogSnapshot {
 
   /** The active events that are listed on this date or after it. */
   eventsFrom(date: CalendarDate): EventSummary[] {
-    return this.listed.filter(({ lastDate }) => lastDate >= date).map(({ event }) => event);
+    return lastingTo(date, this.listed);
   }
 
+  /** The same, at one venue. */
+  eventsAt(venueId: string, date: CalendarDate): EventSummary[] {
+    return lastingTo(date, this.listedByVenue.get(venueId) ?? []);
+  }
+
+  /** How many venues have yielded events. */
   venueCount(): number {
-    return new Set(this.listed.map(({ event }) => event.venueId)).size;
+    return this.listedByVenue.size;
   }
 
   days(from: CalendarDate, count: number): ScheduledDay[] {

@@ -17,8 +17,6 @@ import { serializePage } from './serialize';
 
 const SHARED_PAGES_KEPT = 12;
 const DETAIL_PAGES_KEPT = 3;
-/** A personal page is compressed for one reader. Higher levels take twice as long to save a tenth. */
-const PERSONAL_GZIP_LEVEL = 3;
 
 const sharedPages = derivedOnce<Outlook, LRUCache<string, PreparedJson>>(
   () => new LRUCache({ max: SHARED_PAGES_KEPT }),
@@ -53,7 +51,7 @@ export function personalFeed(
   });
   const { venueNameOf } = outlook.snapshot.places;
   const body = serializePage(page, (event) => reasonFor(ranking, event, venueNameOf));
-  return new PreparedJson(body, PERSONAL_GZIP_LEVEL);
+  return new PreparedJson(body);
 }
 
 async function readDetails(db: Database, ids: string[]): Promise<PreparedJson> {

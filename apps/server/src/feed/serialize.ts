@@ -1,8 +1,8 @@
-import type { FeedResponseEntry } from '@arts-events/domain/api';
 import type { FeedEntry } from '@arts-events/domain/feed/arrange';
 import { feedEventOf } from '@arts-events/domain/feed/response';
 import { bandOf } from '@arts-events/domain/ranking/score';
-import type { EventSummary } from '@arts-events/domain/records';
+import type { EventSummary, Instant } from '@arts-events/domain/records';
+import { LRUCache } from 'lru-cache';
 import { derivedOnce } from '../catalog/derived';
 import type { FeedPage } from './page';
 
@@ -11,16 +11,44 @@ type ReasonOf = (event: EventSummary) => string | null;
 /** A character for each UTF-8 byte, so that a page is joined and encoded by plain copying. */
 const jsonBytes = (value: unknown) => Buffer.from(JSON.stringify(value)).toString('latin1');
 
-const eventJson = derivedOnce((event: EventSummary) => jsonBytes(feedEventOf(event)));
-const timesJson = derivedOnce<FeedResponseEntry['times'], string>(jsonBytes);
+/** Without the closing brace. */
+const openedJson = (value: object) => jsonBytes(value).slice(0, -1);
 
-function entryFields({ event, times, match }: FeedEntry, reasonOf: ReasonOf): string {
-  const fields = `"times":${timesJson(times)}`;
-  if (!match) return fields;
-  const band = bandOf(match.score);
-  const reason = band === 'top' ? reasonOf(event) : null;
-  const ranked = `${fields},"score":${match.score},"band":"${band}"`;
-  return reason ? `${ranked},"reason":${jsonBytes(reason)}` : ranked;
+const runJson = derivedOnce((event: EventSummary) => jsonBytes(feedEventOf(event)));
+
+/** A list of times belongs to one showing of one event, so it can stand for both. */
+const openings = new WeakMap<Instant[], string>();
+
+function openingOf({ event, times }: FeedEntry): string {
+  let opening = openings.get(times);
+  if (opening === undefined) {
+    const subject = event.isLongRunning ? { eventId: event.id } : { event: feedEventOf(event) };
+    openings.set(times, (opening = openedJson({ ...subject, times })));
+  }
+  return opening;
+}
+
+const SCORE_FIELDS = Array.from(
+  { length: 101 },
+  (_, points) => `,${openedJson({ score: points / 100, band: bandOf(points / 100) }).slice(1)}`,
+);
+
+const reasonFields = new LRUCache<string, string>({
+  max: 5000,
+  memoMethod: (reason) => `,"reason":${jsonBytes(reason)}`,
+});
+
+function writeEntries(parts: string[], entries: FeedEntry[], reasonOf: ReasonOf): void {
+  for (const entry of entries) {
+    parts.push(openingOf(entry));
+    if (entry.match) {
+      const { score } = entry.match;
+      const reason = bandOf(score) === 'top' ? reasonOf(entry.event) : null;
+      parts.push(SCORE_FIELDS[Math.round(100 * score)] ?? '');
+      if (reason) parts.push(reasonFields.memo(reason));
+    }
+    parts.push(entry === entries.at(-1) ? '}' : '},');
+  }
 }
 
 /**
@@ -32,20 +60,15 @@ export function serializePage(
   reasonOf: ReasonOf = () => null,
 ): Buffer {
   const runs = new Set<EventSummary>();
-  const oneOff = (entry: FeedEntry) =>
-    `{"event":${eventJson(entry.event)},${entryFields(entry, reasonOf)}}`;
-  const running = (entry: FeedEntry) => {
-    runs.add(entry.event);
-    return `{"eventId":${JSON.stringify(entry.event.id)},${entryFields(entry, reasonOf)}}`;
-  };
-  const daysJson = days.map(
-    ({ date, events, runningNow }) =>
-      `{"date":"${date}","events":[${events.map(oneOff).join()}],"runningNow":[${runningNow.map(running).join()}]}`,
-  );
-  const runsJson = [...runs].map((event) => eventJson(event));
-  const opening = JSON.stringify(paging).slice(0, -1);
-  return Buffer.from(
-    `${opening},"days":[${daysJson.join()}],"runs":[${runsJson.join()}]}`,
-    'latin1',
-  );
+  const parts = [openedJson(paging), ',"days":['];
+  for (const day of days) {
+    parts.push(`{"date":"${day.date}","events":[`);
+    writeEntries(parts, day.events, reasonOf);
+    parts.push('],"runningNow":[');
+    writeEntries(parts, day.runningNow, reasonOf);
+    parts.push(day === days.at(-1) ? ']}' : ']},');
+    for (const { event } of day.runningNow) runs.add(event);
+  }
+  parts.push('],"runs":[', [...runs].map(runJson).join(), ']}');
+  return Buffer.from(parts.join(''), 'latin1');
 }

@@ -1,21 +1,18 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
+import { gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 const compress = promisify(gzip);
-const OUTPUT_CHUNK_BYTES = 128 * 1024;
+const OUTPUT_CHUNK_BYTES = 256 * 1024;
 
 /** An answer that is hashed and compressed once, however many times it is sent. */
 export class PreparedJson {
   private readonly etag: string;
   private gzipped: Promise<Buffer> | undefined;
 
-  constructor(
-    private readonly body: Buffer,
-    private readonly gzipLevel: number = constants.Z_DEFAULT_COMPRESSION,
-  ) {
+  constructor(private readonly body: Buffer) {
     this.etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
   }
 
@@ -29,7 +26,7 @@ export class PreparedJson {
     if (headers['if-none-match']?.includes(this.etag.slice(2))) return reply.code(304).send();
     reply.type('application/json; charset=utf-8');
     if (!negotiate(headers['accept-encoding'] ?? '', ['gzip'])) return reply.send(this.body);
-    this.gzipped ??= compress(this.body, { level: this.gzipLevel, chunkSize: OUTPUT_CHUNK_BYTES });
+    this.gzipped ??= compress(this.body, { chunkSize: OUTPUT_CHUNK_BYTES });
     return reply.header('content-encoding', 'gzip').send(await this.gzipped);
   }
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
 /** Work that outlives the request or tick that started it. */
@@ -11,7 +12,8 @@ export function createTasks(log: Logger): Tasks {
   const running = new Set<Promise<void>>();
   return {
     start(name, work) {
-      const task: Promise<void> = Promise.resolve()
+      // SQLite answers without yielding, so work begun at once would hold up the caller's reply.
+      const task: Promise<void> = nextTurn()
         .then(work)
         .catch((err: unknown) => log.error({ err, task: name }, 'Background work failed'))
         .then(() => void running.delete(task));

@@ -18,8 +18,7 @@ const tags = ['Places'];
 /** Soonest first. */
 function comingAt(venueId: string, snapshot: CatalogSnapshot, now: Date): EventSummary[] {
   return snapshot
-    .eventsFrom(dateAt(now))
-    .filter((event) => event.venueId === venueId)
+    .eventsAt(venueId, dateAt(now))
     .flatMap((event) => {
       const date = nextDateOf(event, now);
       return date ? [{ event, order: date + event.startsAt }] : [];
