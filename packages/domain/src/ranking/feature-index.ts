@@ -15,7 +15,7 @@ export interface Feature {
 export interface IndexedEvent {
   features: Feature[];
   category: Feature;
-  /** Keeps an event with many features from outweighing one with few. */
+  /** Each feature's share, so that an event with many does not outweigh one with few. */
   scale: number;
   /** The mean appeal of its features. */
   appeal: number;
@@ -24,7 +24,6 @@ export interface IndexedEvent {
 const DISTINCTIVE_SHARE = 0.1;
 /** In a small catalog, a tenth would be too few events for any genre. */
 const DISTINCTIVE_COUNT = 25;
-const SCALE_EXPONENT = 0.75;
 
 /** Works out once, for everyone, what the statistics say of each feature and event. */
 export class FeatureIndex {
@@ -42,7 +41,7 @@ export class FeatureIndex {
       indexed = {
         features,
         category: this.feature(categoryTerm(event.category)),
-        scale: Math.max(1, size) ** -SCALE_EXPONENT,
+        scale: 1 / Math.max(1, size),
         appeal: features.reduce((total, { appeal }) => total + appeal, 0) / features.length,
       };
       this.events.set(event, indexed);

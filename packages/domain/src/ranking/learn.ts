@@ -1,5 +1,5 @@
 import type { ReactionKind } from '../records';
-import { withAncestors } from '../vocabulary/tags';
+import { isKindOf } from '../vocabulary/tags';
 import type { Feature, FeatureIndex } from './feature-index';
 import type { Taste } from './taste';
 
@@ -32,7 +32,7 @@ const DISLIKE_WEIGHT = 0.25;
 const HALF_LIFE_REACTIONS = 20;
 const RECENT_REACTIONS = 10;
 const SETTLING_REACTIONS = 3;
-const CROWD_WEIGHT = 4;
+const CROWD_WEIGHT = 2;
 
 interface Tally extends Opinion {
   forceFor: number;
@@ -66,16 +66,14 @@ function settle(tally: Tally): void {
 
 /** Disliking three metal shows rejects metal, not all of rock. */
 function spareBroaderTags(opinions: Opinion[]): void {
-  const rejected = new Map(
-    opinions
-      .filter(({ isRejected }) => isRejected)
-      .map((opinion) => [opinion.feature.term, opinion]),
+  const rejected = opinions.filter(
+    ({ feature, isRejected }) => isRejected && feature.kind === 'tag',
   );
-  for (const [term, { dislikes }] of rejected) {
-    for (const ancestor of withAncestors([term])) {
-      const broader = ancestor === term ? undefined : rejected.get(ancestor);
-      if (broader && broader.dislikes === dislikes) broader.isRejected = false;
-    }
+  for (const broader of rejected) {
+    broader.isRejected = !rejected.some(
+      ({ feature, dislikes }) =>
+        dislikes === broader.dislikes && isKindOf(feature.term, broader.feature.term),
+    );
   }
 }
 

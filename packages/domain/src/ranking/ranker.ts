@@ -18,6 +18,8 @@ export interface Match {
 const PICKED_CATEGORY_LIKES = 4;
 /** Low enough that dislikes sink an event but never drop it. */
 const FULL_AVERSION = 0.75;
+/** Set so that two dislikes of close kin sink an event to Others, and one only lowers it. */
+const AVERSION_GAIN = 1.5;
 /** The learned boost rises from nothing to full between these percentiles of affinity. */
 const BOOST_FROM = 0.75;
 const BOOST_TO = 0.9;
@@ -143,7 +145,7 @@ export class Ranking {
     const isFollowed = !isDisliked && stated.followedVenueIds.has(event.venueId);
     const isWanted = !isDisliked && (reaction === 'like' || isBoosted || isStreak);
     const isUnwanted = isDisliked || (isRejected && reaction !== 'like');
-    const aversion = isUnwanted ? 1 : isWanted ? 0 : clamp(-liking);
+    const aversion = isUnwanted ? 1 : isWanted ? 0 : clamp(-liking * AVERSION_GAIN);
 
     const inCategory = learning.opinions.get(category);
     const likes = (inCategory?.likes ?? 0) + (isPicked ? PICKED_CATEGORY_LIKES : 0);

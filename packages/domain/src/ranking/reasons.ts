@@ -125,10 +125,7 @@ export function describeReaction(
   const [tag, venue] = [ofKind('tag'), ofKind('venue')];
   const place = venue ? ` at ${termLabel(venue, venueNameOf)}` : '';
   const subject = tag ? termLabel(tag, venueNameOf) : `${categoryPlural(event.category)}${place}`;
-  if (kind === 'like') return `More ${subject} moved up`;
-  return tag
-    ? `You’ll see less ${subject} near the top`
-    : `You’ll see fewer ${subject} near the top`;
+  return kind === 'like' ? `More ${subject} moved up` : `Events like this moved down: ${subject}`;
 }
 
 export interface LearnedChip {
