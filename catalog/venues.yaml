@@ -28,6 +28,7 @@
   lon: -77.02295
   website: https://hirshhorn.si.edu/
   aliases: [Hirshhorn, Hirshhorn Museum, Ring Auditorium]
+  tags: [contemporary-art]
 
 - id: national-museum-of-asian-art
   name: National Museum of Asian Art
@@ -46,6 +47,7 @@
       Freer and Sackler Galleries,
       Meyer Auditorium,
     ]
+  tags: [asian-art]
 
 - id: national-museum-of-african-art
   name: National Museum of African Art
@@ -56,6 +58,7 @@
   lon: -77.02551
   website: https://africa.si.edu/
   aliases: [African Art Museum, NMAfA]
+  tags: [african-art]
 
 - id: national-museum-of-african-american-history-and-culture
   name: National Museum of African American History and Culture
@@ -66,6 +69,7 @@
   lon: -77.03272
   website: https://nmaahc.si.edu/
   aliases: [NMAAHC, African American History and Culture Museum, Oprah Winfrey Theater]
+  tags: [black-history]
 
 - id: national-museum-of-american-history
   name: National Museum of American History
@@ -76,6 +80,7 @@
   lon: -77.03005
   website: https://americanhistory.si.edu/
   aliases: [NMAH, American History Museum, Warner Bros. Theater]
+  tags: [american-history]
 
 - id: national-museum-of-natural-history
   name: National Museum of Natural History
@@ -86,6 +91,7 @@
   lon: -77.02592
   website: https://naturalhistory.si.edu/
   aliases: [NMNH, Natural History Museum, Baird Auditorium]
+  tags: [science]
 
 - id: national-museum-of-the-american-indian
   name: National Museum of the American Indian
@@ -96,6 +102,7 @@
   lon: -77.01673
   website: https://americanindian.si.edu/
   aliases: [NMAI, American Indian Museum, American Indian Museum DC, Rasmuson Theater]
+  tags: [indigenous]
 
 - id: national-air-and-space-museum
   name: National Air and Space Museum
@@ -106,6 +113,7 @@
   lon: -77.0198
   website: https://airandspace.si.edu/
   aliases: [NASM, Air and Space Museum, Lockheed Martin IMAX Theater]
+  tags: [aviation, space]
 
 - id: smithsonian-associates
   name: Smithsonian Associates
@@ -126,6 +134,7 @@
   lon: -77.03269
   website: https://www.ushmm.org/
   aliases: [USHMM, Holocaust Museum, US Holocaust Memorial Museum]
+  tags: [holocaust]
 
 - id: national-archives-museum
   name: National Archives Museum
@@ -166,6 +175,7 @@
   lon: -77.02296
   website: https://npg.si.edu/
   aliases: [NPG, Portrait Gallery, Smithsonian National Portrait Gallery]
+  tags: [portraiture]
 
 - id: national-building-museum
   name: National Building Museum
@@ -176,6 +186,7 @@
   lon: -77.01755
   website: https://nbm.org/
   aliases: [NBM, Building Museum]
+  tags: [architecture]
 
 - id: capital-jewish-museum
   name: Capital Jewish Museum
@@ -289,6 +300,7 @@
   lon: -77.02916
   website: https://nmwa.org/
   aliases: [NMWA, Women in the Arts Museum]
+  tags: [women]
 
 - id: renwick-gallery
   name: Renwick Gallery
@@ -309,6 +321,7 @@
   lon: -77.02912
   website: https://planetwordmuseum.org/
   aliases: [Planet Word Museum, Friedman Family Auditorium]
+  tags: [language]
 
 - id: national-geographic-museum-of-exploration
   name: National Geographic Museum of Exploration
@@ -651,6 +664,7 @@
   lon: -77.04382
   website: https://www.kramers.com/
   aliases: [Kramerbooks, Kramerbooks & Afterwords Cafe]
+  tags: [books]
 
 - id: heurich-house-museum
   name: Heurich House Museum
@@ -970,6 +984,7 @@
   lon: -77.0422
   website: https://lostcitybookstore.com/
   aliases: [Idle Time Books]
+  tags: [books]
 
 - id: meridian-international-center
   name: Meridian International Center
@@ -1123,6 +1138,7 @@
   lon: -76.9996
   website: https://politics-prose.com/
   aliases: [Politics & Prose Union Market, P&P Union Market]
+  tags: [books]
 
 - id: national-postal-museum
   name: National Postal Museum
@@ -1207,6 +1223,7 @@
   lon: -76.99815
   website: https://www.solidstatebooksdc.com/
   aliases: [Solid State Books H Street]
+  tags: [books]
 
 - id: library-of-congress
   name: Library of Congress
@@ -1248,7 +1265,7 @@
 
 - id: miracle-theatre
   name: Miracle Theatre
-  kind: cinema
+  kind: arts-center
   neighborhood: capitol-hill
   address: '535 8th St SE, Washington, DC 20003'
   lat: 38.88172
@@ -1275,6 +1292,7 @@
   lon: -76.9969
   website: https://www.eastcitybookshop.com/
   aliases: [East City Books]
+  tags: [books]
 
 - id: mr-henrys
   name: Mr. Henry's
@@ -1365,6 +1383,7 @@
   lon: -77.0222
   website: https://politics-prose.com/
   aliases: [Politics & Prose The Wharf, P&P Wharf]
+  tags: [books]
 
 - id: rubell-museum-dc
   name: Rubell Museum DC
@@ -1375,6 +1394,7 @@
   lon: -77.0114
   website: https://rubellmuseum.org/
   aliases: [Rubell Museum, The Rubell]
+  tags: [contemporary-art]
 
 - id: international-spy-museum
   name: International Spy Museum
@@ -1385,6 +1405,7 @@
   lon: -77.0255
   website: https://www.spymuseum.org/
   aliases: [Spy Museum, SPY]
+  tags: [espionage]
 
 - id: artechouse-dc
   name: ARTECHOUSE DC
@@ -1527,6 +1548,7 @@
   lon: -77.06965
   website: https://politics-prose.com/
   aliases: [Politics & Prose, Politics and Prose Bookstore, Politics and Prose at Conn Ave, P&P]
+  tags: [books]
 
 - id: comet-ping-pong
   name: Comet Ping Pong
@@ -1656,6 +1678,7 @@
   lat: 38.8038
   lon: -77.0437
   website: https://www.oldtownbooks.com/
+  tags: [books]
 
 - id: galactic-panther
   name: Galactic Panther
@@ -1753,6 +1776,7 @@
   lon: -77.10164
   website: https://mocaarlington.org/
   aliases: [MoCA Arlington, Arlington Arts Center]
+  tags: [contemporary-art]
 
 - id: mason-exhibitions-arlington
   name: Mason Exhibitions Arlington
@@ -1904,6 +1928,7 @@
   lon: -77.163
   website: https://www.onemorepagebooks.com/
   aliases: [One More Page]
+  tags: [books]
 
 - id: angelika-film-center-mosaic
   name: Angelika Film Center Mosaic
@@ -2004,6 +2029,7 @@
   lon: -77.2665
   website: https://www.bardsalley.com/
   aliases: [Bards Alley]
+  tags: [books]
 
 - id: centerstage-at-reston-community-center
   name: CenterStage at Reston Community Center
@@ -2024,6 +2050,7 @@
   lon: -77.3605
   website: https://www.tephraica.org/
   aliases: [Tephra ICA, Greater Reston Arts Center]
+  tags: [contemporary-art]
 
 - id: reston-museum
   name: Reston Museum
@@ -2054,6 +2081,7 @@
   lon: -77.44446
   website: https://airandspace.si.edu/visit/udvar-hazy-center
   aliases: [Udvar-Hazy Center, Airbus IMAX Theater]
+  tags: [aviation, space]
 
 - id: center-for-the-arts-at-george-mason-university
   name: Center for the Arts at George Mason University
@@ -2333,6 +2361,7 @@
   lon: -77.0112
   website: https://peoplesbooktakoma.com/
   aliases: [People's Book Takoma]
+  tags: [books]
 
 - id: round-house-theatre
   name: Round House Theatre
@@ -2545,6 +2574,7 @@
   lon: -77.253
   website: https://www.glenstone.org/
   aliases: [Glenstone Museum]
+  tags: [contemporary-art]
 
 - id: arts-barn
   name: Arts Barn
@@ -2711,6 +2741,7 @@
   lat: 38.979
   lon: -76.9225
   website: https://www.pgparks.com/
+  tags: [aviation]
 
 - id: greenbelt-cinema
   name: Greenbelt Cinema

@@ -20,11 +20,11 @@ export async function readEntries<Fields extends { id: string }>(
   path: string,
   schema: EntrySchema<Fields>,
 ): Promise<Entry<Fields>[]> {
-  const text = await readFile(path, 'utf8').catch((error: Error) => {
+  const bytes = await readFile(path).catch((error: Error) => {
     throw new CatalogError(`${path} cannot be read: ${error.message}`);
   });
   const lineCounter = new LineCounter();
-  const document = parseDocument(text, { lineCounter });
+  const document = parseDocument(new TextDecoder().decode(bytes), { lineCounter });
   const [syntaxError] = document.errors;
   if (syntaxError) throw new CatalogError(`${path}: ${syntaxError.message}`);
   if (document.contents === null || document.toJS() === null) return [];

@@ -1,5 +1,6 @@
 import { CATEGORIES, REGIONS, VENUE_KINDS } from '@arts-events/domain/records';
 import { idSchema } from '@arts-events/domain/schemas';
+import { TAGS } from '@arts-events/domain/vocabulary/tags';
 import { array, boolean, number, object, type ObjectShape, string } from 'yup';
 import { EVIDENCE_LEVELS } from './catalog';
 
@@ -11,6 +12,9 @@ const entry = <Shape extends ObjectShape>(shape: Shape) =>
 
 const text = string().trim().required();
 const texts = array(text).default([]);
+const tags = array(
+  text.test('tag', '"${value}" is not a tag of the vocabulary', (tag) => TAGS.has(tag)),
+);
 const optionalText = string().trim().nullable().default(null);
 const flag = (byDefault: boolean) => boolean().default(byDefault);
 
@@ -55,7 +59,7 @@ export const venueSchema = entry({
   website: webAddress,
   aliases: texts,
   externalIds: texts,
-  tags: texts,
+  tags: tags.default([]),
 });
 
 export const sourceSchema = entry({
@@ -87,7 +91,7 @@ export const correctionSchema = entry({
     title: text.optional(),
     description: string(),
     category: string().oneOf(CATEGORIES),
-    tags: array(text),
+    tags,
     venueId: string(),
     priceText: string().nullable(),
     isFree: boolean(),
