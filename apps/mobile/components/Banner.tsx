@@ -1,6 +1,7 @@
 import { formatOccurrence } from '@arts-events/domain/display';
 import { View } from 'react-native';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { noticeDismissed } from '../store/session';
 import { radius, space } from '../theme/scales';
 import { makeStyles } from '../theme/theme';
 import type { Action } from './Button';
@@ -37,8 +38,10 @@ export function Banner({ icon, message, tone = 'info', action, isInset }: Props)
   );
 }
 
-/** What holds on every screen: that the events are made up, or that the server is out of reach. */
-export function StatusBanners() {
+/** What holds on every screen: made-up events, a server out of reach, or news of a sign-up. */
+export function StatusBanners({ isInset = true }: Pick<Props, 'isInset'>) {
+  const dispatch = useAppDispatch();
+  const hadExpiredInvite = useAppSelector((state) => state.session.notice === 'invite-expired');
   const isSample = useAppSelector((state) => state.catalog.config?.isSample);
   const isOnline = useAppSelector((state) => state.connection.isOnline);
   const loadedAt = useAppSelector((state) => state.feed.loadedAt);
@@ -46,10 +49,22 @@ export function StatusBanners() {
   return (
     <>
       {isSample && (
-        <Banner isInset icon="flask-outline" message="Sample data: these events are made up." />
+        <Banner
+          isInset={isInset}
+          icon="flask-outline"
+          message="Sample data: these events are made up."
+        />
       )}
       {!isOnline && (
-        <Banner isInset icon="cloud-offline-outline" message={`You’re offline.${age}`} />
+        <Banner isInset={isInset} icon="cloud-offline-outline" message={`You’re offline.${age}`} />
+      )}
+      {hadExpiredInvite && (
+        <Banner
+          isInset={isInset}
+          icon="gift-outline"
+          message="That invite has expired, but your account is ready."
+          action={{ label: 'Dismiss', onPress: () => dispatch(noticeDismissed()) }}
+        />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '../theme/scales';
 import { makeStyles, useTheme } from '../theme/theme';
@@ -22,7 +23,12 @@ export function Tag({ label, tone }: Props) {
   );
 }
 
+export function TagWrap({ children }: PropsWithChildren) {
+  return <View style={useStyles().wrap}>{children}</View>;
+}
+
 const useStyles = makeStyles(() => ({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: space.sm,

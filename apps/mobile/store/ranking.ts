@@ -40,8 +40,7 @@ const steadyPreferences = keepIfSame<ReturnType<typeof selectPreferences>>(
   (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b),
 );
 
-export const selectSteadyPreferences = (state: RootState) =>
-  steadyPreferences(selectPreferences(state));
+const selectSteadyPreferences = (state: RootState) => steadyPreferences(selectPreferences(state));
 
 export const selectTaste = createSelector(
   [
@@ -49,7 +48,7 @@ export const selectTaste = createSelector(
     selectSteadyPreferences,
     (state: RootState) => steadyReactions(selectReactions(state)),
   ],
-  (isSignedIn, stated, reactions): Taste | null => (isSignedIn ? { stated, reactions } : null),
+  (isSignedIn, stated, reactions) => (isSignedIn ? { stated, reactions } : null),
 );
 
 /** Null for a guest. */

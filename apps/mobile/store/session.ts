@@ -10,6 +10,8 @@ interface SessionState {
   isGuest: boolean;
   needsOnboarding: boolean;
   hasDismissedStarters: boolean;
+  /** What is typed in Taste, which outlives leaving the screen. */
+  tasteDraft: string | null;
   /** From an invite link, kept until sign-up completes. */
   inviteToken: string | null;
   /** Something to say about the latest sign-in, until it is dismissed. */
@@ -22,6 +24,7 @@ const initialState: SessionState = {
   isGuest: false,
   needsOnboarding: false,
   hasDismissedStarters: false,
+  tasteDraft: null,
   inviteToken: null,
   notice: null,
 };
@@ -46,6 +49,10 @@ export const sessionSlice = createSlice({
     }),
     onboardingFinished: (state) => ({ ...state, needsOnboarding: false }),
     startersDismissed: (state) => ({ ...state, hasDismissedStarters: true }),
+    tasteDrafted: (state, { payload }: PayloadAction<string>) => ({
+      ...state,
+      tasteDraft: payload,
+    }),
     noticeDismissed: (state) => ({ ...state, notice: null }),
   },
 });
@@ -58,6 +65,7 @@ export const {
   inviteReceived,
   onboardingFinished,
   startersDismissed,
+  tasteDrafted,
   noticeDismissed,
 } = sessionSlice.actions;
 

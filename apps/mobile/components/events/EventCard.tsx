@@ -30,16 +30,22 @@ const THUMBNAIL = 84;
 const STRIP_PADDING = 7;
 const LINE_GAP = 2;
 
+interface CardShape {
+  isLarge?: boolean;
+  hasStrip?: boolean;
+  hasPicture?: boolean;
+}
+
 /** Room for a two-line title. On a large card, the picture takes what a short title leaves. */
 export function cardHeight(
-  { event, isLarge, reason, isClosingSoon }: Omit<Props, 'when'>,
+  { isLarge, hasStrip, hasPicture }: CardShape,
   fontScale: number,
 ): number {
   const { section, strong, caption, label, tag } = typography;
   const titleLine = (isLarge ? section : strong).lineHeight;
   const text = (2 * titleLine + caption.lineHeight + label.lineHeight) * fontScale + 2 * LINE_GAP;
-  const strip = reason || isClosingSoon ? tag.lineHeight * fontScale + 2 * STRIP_PADDING : 0;
-  const body = isLarge ? text + (event.imageUrl ? 180 : 96) : Math.max(text, THUMBNAIL);
+  const strip = hasStrip ? tag.lineHeight * fontScale + 2 * STRIP_PADDING : 0;
+  const body = isLarge ? text + (hasPicture ? 180 : 96) : Math.max(text, THUMBNAIL);
   return Math.ceil(strip + space.md + body + TOUCH_TARGET);
 }
 

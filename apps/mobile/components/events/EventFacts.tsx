@@ -16,12 +16,17 @@ function admissionOf(event: EventSummary) {
   return event.priceText ? ({ label: event.priceText, color: 'text' } as const) : null;
 }
 
-/** The price in one line, or why nobody can get in. Nothing if the price is not known. */
-export function Admission({ event }: { event: EventSummary }) {
+/** The price, or why nobody can get in. Nothing if the price is not known. */
+export function Admission({ event, isInFull }: { event: EventSummary; isInFull?: boolean }) {
   const admission = admissionOf(event);
   return (
     admission && (
-      <Text variant="tag" color={admission.color} numberOfLines={1} style={shrinks}>
+      <Text
+        variant="tag"
+        color={admission.color}
+        numberOfLines={isInFull ? undefined : 1}
+        style={shrinks}
+      >
         {admission.label}
       </Text>
     )

@@ -1,0 +1,74 @@
+import { formatDate } from '@arts-events/domain/display';
+import type { FeedDay } from '@arts-events/domain/feed/arrange';
+import type { CalendarDate } from '@arts-events/domain/records';
+import { useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { loadNextPage } from '../../store/load-feed';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { SettingsGroup, SettingsRow } from '../Settings';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { selectNextFrom } from './usePaging';
+
+interface Props {
+  days: FeedDay[];
+  onJump: (date: CalendarDate) => void;
+}
+
+function countOf({ events, runningNow }: FeedDay): string {
+  if (events.length === 0) return `${runningNow.length} running`;
+  return events.length === 1 ? '1 event' : `${events.length} events`;
+}
+
+function DayList({ days, onJump }: Props) {
+  const dispatch = useAppDispatch();
+  const nextFrom = useAppSelector(selectNextFrom);
+  const isLoading = useAppSelector((state) => state.feed.loading !== null);
+  return (
+    <>
+      <SettingsGroup>
+        {days.map((day) => (
+          <SettingsRow
+            key={day.date}
+            label={formatDate(day.date, 'EEEE, MMM d')}
+            trailing={
+              <Text variant="caption" color="muted">
+                {countOf(day)}
+              </Text>
+            }
+            onPress={() => onJump(day.date)}
+          />
+        ))}
+      </SettingsGroup>
+      {nextFrom && (
+        <Button
+          variant="outlined"
+          label="Later days"
+          isBusy={isLoading}
+          onPress={() => void dispatch(loadNextPage())}
+        />
+      )}
+    </>
+  );
+}
+
+/** Saturday can be hundreds of cards away. */
+export function DayJumper({ days, onJump }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  if (days.length < 2) return null;
+
+  function jump(date: CalendarDate) {
+    setIsOpen(false);
+    onJump(date);
+  }
+
+  return (
+    <>
+      <IconButton icon="calendar-outline" label="Go to a day" onPress={() => setIsOpen(true)} />
+      <Sheet title="Go to a day" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <DayList days={days} onJump={jump} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join, resolve } from 'node:path';
+import { chromium } from 'playwright-core';
+import { afterAll, afterEach, beforeAll, describe, test } from 'vitest';
+import { startTestServer } from '../../apps/server/src/testing/test-server';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+const CHROMIUM =
+  process.env.CHROMIUM_PATH ??
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    .find(existsSync);
+
+export const WEB_DIR = resolve(
+  process.env.ARTS_WEB_DIR ?? join(import.meta.dirname, '../../apps/mobile/dist'),
+);
+
+/** A phone three hours behind the region, so that any use of the device's own zone shows. */
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'America/Los_Angeles',
+};
+
+let browser;
+const cleanups = [];
+
+/** Runs after the current test, last in, first out. */
+export const afterTest = (cleanup) => void cleanups.push(cleanup);
+
+/** A suite that needs Chromium. Without it, the suite says that it skipped; in CI it fails. */
+export function describeInBrowser(name, define) {
+  if (!CHROMIUM && !process.env.CI) {
+    console.warn(`Skipped "${name}": Chromium is not on PATH, and CHROMIUM_PATH is not set.`);
+    return test.skip(`${name} (needs Chromium)`, () => {});
+  }
+  describe(name, () => {
+    beforeAll(async () => {
+      if (!CHROMIUM) throw new Error('CI needs Chromium on PATH or in CHROMIUM_PATH.');
+      if (!existsSync(join(WEB_DIR, 'index.html'))) {
+        throw new Error(`No web build in ${WEB_DIR}: run "npm run export:web -w apps/mobile".`);
+      }
+      browser = await chromium.launch({ executablePath: CHROMIUM });
+    });
+    afterEach(async () => {
+      while (cleanups.length > 0) await cleanups.pop()();
+    });
+    afterAll(() => browser?.close());
+    define();
+  });
+}
+
+/** The real routes and the web build on a loopback port. Takes `startTestServer`'s options. */
+export async function startServer(options = {}) {
+  const settings = { webDir: WEB_DIR, ...options.settings };
+  const server = await startTestServer({ ...options, settings });
+  afterTest(() => server.close());
+  return { ...server, url: await server.listen() };
+}
+
+/**
+ * A fresh phone showing the app at `path`. Other options go to Playwright's context. The test fails
+ * if the page throws, or asks anything of another server.
+ */
+export async function openApp({ url }, { path = '/', ...device } = {}) {
+  const context = await browser.newContext({ ...PHONE, ...device });
+  context.setDefaultTimeout(30_000);
+  const faults = [];
+  context.on('weberror', (error) => faults.push(error.error().stack));
+  await context.route(
+    (address) => address.origin !== url,
+    (route) => {
+      faults.push(`Request to ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  afterTest(async () => {
+    await context.close();
+    if (faults.length > 0) throw new Error(faults.join('\n'));
+  });
+  const page = await context.newPage();
+  await page.goto(`${url}/app${path}`);
+  return page;
+}
