@@ -4,11 +4,22 @@ import { writeCatalog } from '@arts-events/collector/catalog/testing/write-catal
 import { startSite } from '@arts-events/collector/fetch/testing/site';
 import { clockTimeAt, dateAt } from '@arts-events/domain/time';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { readRevision } from '../collection/store';
 import { readFolder, runCommand } from '../collection/testing/command';
 import { calendar, day, FEED, makeFolder, show } from '../collection/testing/town';
+import { locationOf, openDatabase } from '../db/database';
 
 const NOW = ['--now', `${day(0)}T09:00:00-05:00`];
 const CAPTURES = resolve(import.meta.dirname, '../../../../../shared/data/captures/manifest.json');
+const ROOMS = [
+  'union-stage',
+  'howard-theatre',
+  'pearl-street-warehouse',
+  'jammin-java',
+  'miracle-theatre',
+  'capital-turnaround',
+  'nationals-park',
+];
 const withoutTimestamps = ({ events }) => events.map((event) => ({ ...event, updatedAt: null }));
 
 async function setUp(shows, fields = {}) {
@@ -99,9 +110,10 @@ describe('arts-events collect', () => {
     );
     const { run } = await setUp(shows);
     const folder = makeFolder();
-    await readFolder(folder);
+    const db = await openDatabase(locationOf({ dataDir: folder, databaseUrl: null }));
+    onTestFinished(() => db.destroy());
     const running = run(['collect', ...NOW], folder);
-    await vi.waitUntil(async () => (await readFolder(folder)).events.length > 0, {
+    await vi.waitUntil(async () => (await readRevision(db)) > 0, {
       timeout: 100_000,
       interval: 5,
     });
@@ -134,13 +146,12 @@ describe('arts-events collect', () => {
         );
       expect((await replay()).code).toBe(0);
       const first = await readFolder(folder);
-      const events = first.events.filter(({ sourceUrl }) =>
-        sourceUrl.includes('unionstagepresents.com'),
-      );
+      const events = first.events.filter(({ venueId }) => ROOMS.includes(venueId));
       const showings = events.flatMap(({ venueId, title, occurrences }) =>
         occurrences.map((start) => `${venueId} ${start} ${title}`),
       );
       expect(new Set(showings).size).toBe(showings.length);
+      // The pages list 367, among them fitness classes and other bookings that are not arts.
       expect(Math.abs(showings.length - 367)).toBeLessThan(20);
       expect(new Set(events.map(({ venueId }) => venueId)).size).toBe(7);
       expect(events.filter(({ title }) => /private event/i.test(title))).toEqual([]);

@@ -11,6 +11,7 @@ function tribePage(origin, number, { isLast = false } = {}) {
     id: number,
     title: `Band ${number}`,
     description: 'Rock.',
+    all_day: false,
     start_date: `${day(number)} 20:00:00`,
     venue: [],
   };
@@ -153,6 +154,7 @@ it('reads a detail page only when its listing is new or changed', async () => {
 });
 
 describe('discovery', () => {
+  const SHOWS = [show('Alder', 5), show('Birch', 6)];
   const homeWith = (path) =>
     page(`<nav><a href="${path}">Subscribe to our events calendar</a></nav>`);
 
@@ -160,7 +162,7 @@ describe('discovery', () => {
     const town = await startTown({ club: { path: '/', evidence: 'discovered' } });
     const site = town.sites.club;
     site.pages['/'] = homeWith(FEED);
-    town.list([show('Alder', 5)]);
+    town.list(SHOWS);
     await town.collectOn(0);
     const [{ id }] = await town.events();
     site.requests.length = 0;
@@ -170,20 +172,24 @@ describe('discovery', () => {
     Object.assign(site.pages, {
       '/': homeWith('/new.ics'),
       [FEED]: undefined,
-      '/new.ics': calendar([show('Alder', 5), show('Birch', 6)]),
+      '/new.ics': calendar([...SHOWS, show('Cedar', 7)]),
     });
     await town.collectOn(2);
-    expect(await town.events()).toMatchObject([{ id }, { title: 'Birch', announcedAt: null }]);
+    expect(await town.events()).toMatchObject([
+      { id },
+      { title: 'Birch' },
+      { title: 'Cedar', announcedAt: null },
+    ]);
   });
 
   it('replaces a known feed that is gone', async () => {
     const town = await startTown();
     Object.assign(town.sites.club.pages, {
       '/': homeWith('/new.ics'),
-      '/new.ics': calendar([show('Alder', 5)]),
+      '/new.ics': calendar(SHOWS),
     });
     await town.collectOn(0);
-    expect(await titles(town)).toEqual(['Alder']);
+    expect(await titles(town)).toEqual(['Alder', 'Birch']);
   });
 
   it('does not look for a way around a block', async () => {

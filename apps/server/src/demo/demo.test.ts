@@ -1,3 +1,4 @@
+import { loadCatalog } from '@arts-events/collector/catalog/load';
 import { CATEGORIES, REGIONS } from '@arts-events/domain/records';
 import { lastDateOf } from '@arts-events/domain/schedule';
 import { dateAt, datesFrom } from '@arts-events/domain/time';
@@ -5,7 +6,6 @@ import { expect, it } from 'vitest';
 import { regionsOfVenues } from '../collection/coverage';
 import { readFolder } from '../collection/testing/command';
 import { makeFolder } from '../collection/testing/town';
-import { loadCatalog } from '@arts-events/collector/catalog/load';
 import { readSettings } from '../settings';
 import { collectSamples, demoSettings } from './demo';
 
