@@ -2,6 +2,7 @@ import type { ReactionKind } from '../records';
 import { FeatureIndex } from './feature-index';
 import type { Rankable } from './features';
 import { learn, type Learning, type Opinion, PRIOR_REACTIONS } from './learn';
+import { evenSample, percentilesAmong } from './percentile';
 import { clamp, scoreOf, type ScoreTerms } from './score';
 import type { RankingStats } from './stats';
 import type { Taste } from './taste';
@@ -34,29 +35,18 @@ interface Evidence extends Omit<ScoreTerms, 'tagBoostMatch'> {
   exclusion: Match['exclusion'];
 }
 
-/** How many of these ascending values pass a test that the smallest pass first. */
-function countWhile(sorted: Float64Array, test: (value: number) => boolean): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (test(sorted[middle] ?? 0)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** One person's view of the catalog. */
 export class Ranking {
   private readonly learning: Learning;
   private readonly stated: Record<keyof Taste['stated'], ReadonlySet<string | undefined>>;
   private readonly hasStatedTerms: boolean;
   private readonly evidenceByEvent = new Map<Rankable, Evidence>();
-  private upcomingAffinities: Float64Array | undefined;
+  private percentileOf: ((affinity: number) => number) | undefined;
 
   constructor(
     readonly taste: Taste,
     private readonly index: FeatureIndex,
-    private readonly upcoming: readonly Rankable[],
+    private readonly yardstick: readonly Rankable[],
   ) {
     const { categories, followedVenueIds, avoidedVenueIds, parsedBoosts, parsedBlocks } =
       taste.stated;
@@ -101,14 +91,10 @@ export class Ranking {
 
   private boost({ settledBoost, affinity }: Evidence): number {
     if (settledBoost !== null) return settledBoost;
-    const all = (this.upcomingAffinities ??= new Float64Array(
-      this.upcoming.map((event) => this.evidence(event).affinity),
-    ).sort());
-    // Most events are nowhere near the top, and need no search.
-    if (affinity < (all[Math.floor(BOOST_FROM * all.length)] ?? 0)) return 0;
-    const below = countWhile(all, (other) => other < affinity);
-    const upTo = countWhile(all, (other) => other <= affinity);
-    const percentile = all.length === 0 ? 1 : (below + upTo) / 2 / all.length;
+    this.percentileOf ??= percentilesAmong(
+      this.yardstick.map((event) => this.evidence(event).affinity),
+    );
+    const percentile = this.percentileOf(affinity);
     const confidence = Math.min(1, this.learning.likeCount / LIKES_FOR_FULL_BOOST);
     return clamp((percentile - BOOST_FROM) / (BOOST_TO - BOOST_FROM)) * confidence;
   }
@@ -183,5 +169,6 @@ export type Ranker = (taste: Taste) => Ranking;
  */
 export function createRanker(stats: RankingStats, upcoming: readonly Rankable[]): Ranker {
   const index = new FeatureIndex(stats);
-  return (taste) => new Ranking(taste, index, upcoming);
+  const yardstick = evenSample(upcoming);
+  return (taste) => new Ranking(taste, index, yardstick);
 }
