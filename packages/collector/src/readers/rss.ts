@@ -41,7 +41,7 @@ const entryOf = (item: Item, context: ReadContext): Entry => ({
   url: field(item, 'link') ?? child(item, 'link').attr('href'),
   image: child(item, 'enclosure').attr('url') ?? child(item, 'media:content').attr('url'),
   description: field(item, 'xCal:description', 'description', 'summary', 'content'),
-  price: field(item, 'mec:cost', 'gc:cost'),
+  price: field(item, 'mec:cost', 'gc:cost', 'event_listing:ticket_price'),
   place: field(
     item,
     'mec:location',

@@ -86,16 +86,25 @@ describe('iCalendar', () => {
     expect(showingsIn(vcalendar(event))).toEqual(['2027-03-10 19:00']);
   });
 
-  it.each([['DTSTART:soon'], ['DTSTART:20270310T190000', 'RRULE:FREQ=SECONDLY']])(
-    'loses only a broken event, and names it (%s)',
-    (...lines) => {
-      const { listings, problems } = read(
-        vcalendar(vevent('SUMMARY:Broken', ...lines), show(...WEEKLY)),
-      );
-      expect(listings.map(({ title }) => title)).toEqual(['Quartet']);
-      expect(problems).toEqual([expect.stringContaining('"Broken"')]);
-    },
-  );
+  it.each([
+    ['DTSTART:soon'],
+    ['DTSTART:20000310T190000', 'RRULE:FREQ=YEARLY;BYDAY=MO,TU;BYHOUR=1,2,3;BYSETPOS=1'],
+    ['DTSTART:20270310T190000', 'RRULE:FREQ=SECONDLY'],
+  ])('loses only a broken event, and names it (%s)', (...lines) => {
+    const { listings, problems } = read(
+      vcalendar(vevent('SUMMARY:Broken', ...lines), show(...WEEKLY)),
+    );
+    expect(listings.map(({ title }) => title)).toEqual(['Quartet']);
+    expect(problems).toEqual([expect.stringContaining('"Broken"')]);
+  });
+
+  it('reads only the latest revision of an event', () => {
+    const revisions = [
+      show('SEQUENCE:2', 'DTSTART:20270310T200000'),
+      show('DTSTART:20270310T190000'),
+    ];
+    expect(showingsIn(vcalendar(...revisions))).toEqual(['2027-03-10 20:00']);
+  });
 
   it('refuses a feed that is cut off', () => {
     expect(() => read(vcalendar(show(...WEEKLY)).slice(0, -14))).toThrow(UnreadableError);

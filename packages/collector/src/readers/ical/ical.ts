@@ -49,6 +49,17 @@ function factsOf(event: Component): Omit<Entry, 'timing'> {
 
 const isOverride = (event: Component) => event.properties.has('RECURRENCE-ID');
 
+/** A feed may keep an event's earlier revisions beside its latest. */
+function latestRevisions(events: Component[]): Component[] {
+  const keyOf = (event: Component) => `${textOf(event, 'UID')} ${textOf(event, 'RECURRENCE-ID')}`;
+  const revisionOf = (event: Component) => Number(textOf(event, 'SEQUENCE')) || 0;
+  const ascending = events.toSorted((a, b) => revisionOf(a) - revisionOf(b));
+  const latest = new Map(ascending.map((event) => [keyOf(event), revisionOf(event)]));
+  return events.filter(
+    (event) => !textOf(event, 'UID') || revisionOf(event) === latest.get(keyOf(event)),
+  );
+}
+
 export const ical: Reader = {
   id: 'ical',
   read(page, context) {
@@ -57,7 +68,7 @@ export const ical: Reader = {
       throw new UnreadableError('The calendar is cut off before its end.');
     const calendar = parseCalendar(page.body);
     const clock = createClock(calendar, context);
-    const events = calendar.children.filter(({ name }) => name === 'VEVENT');
+    const events = latestRevisions(calendar.children.filter(({ name }) => name === 'VEVENT'));
     const problems: string[] = [];
     const moved = new Map<string | undefined, CalendarTime[]>();
     const entries: Entry[] = [];
@@ -65,9 +76,11 @@ export const ical: Reader = {
       const facts = factsOf(event);
       try {
         const others = moved.get(facts.uid) ?? [];
-        if (isOverride(event))
+        if (isOverride(event)) {
           moved.set(facts.uid, [...others, ...clock.timesOf(event, 'RECURRENCE-ID')]);
-        if (isOverride(event)) event.properties.delete('RRULE');
+          // Some producers copy the series' rule into its overrides.
+          event.properties.delete('RRULE');
+        }
         const timing = seriesTiming(event, isOverride(event) ? [] : others, clock);
         if (timing !== undefined) entries.push({ ...facts, timing });
       } catch (error) {

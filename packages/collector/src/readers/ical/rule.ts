@@ -19,13 +19,16 @@ export function createExpander(): Expand {
     const periodDays = PERIOD_DAYS[/FREQ=(\w+)/.exec(rule)?.[1] ?? ''];
     const count = (part: string) =>
       new RegExp(`${part}=([^;]*)`).exec(rule)?.[1]?.split(',').length ?? 1;
-    if (!periodDays || count('BYHOUR') * count('BYMINUTE') * count('BYSECOND') > MAX_TIMES_A_DAY) {
+    const timesADay = count('BYHOUR') * count('BYMINUTE') * count('BYSECOND');
+    if (!periodDays || timesADay > MAX_TIMES_A_DAY) {
       throw new UnreadableError('its rule repeats too often or names no frequency');
     }
     if (toMs < fromMs) return [];
     const periods = Math.ceil((toMs - fromMs) / DAY_MS / periodDays) + 2;
     const allowance = Math.min(MAX_RULE_STEPS, stepsLeft);
-    if (periods > allowance) throw new UnreadableError('its rule reaches too far back');
+    // BYSETPOS works out every candidate in a period to keep only a few.
+    const steps = rule.includes('BYSETPOS') ? periods * periodDays * timesADay : periods;
+    if (steps > allowance) throw new UnreadableError('its rule takes too much work to expand');
     const parts = rule
       .split(';')
       .filter((part) => /^(FREQ|INTERVAL|COUNT|WKST|BY\w+)=./.test(part));
@@ -43,7 +46,7 @@ export function createExpander(): Expand {
       // Running out of periods is how a rule with no further dates ends.
       if (!String(error).includes('Maximum iterations')) throw error;
     }
-    stepsLeft -= Math.max(periods, starts.length);
+    stepsLeft -= Math.max(steps, starts.length);
     return starts;
   };
 }

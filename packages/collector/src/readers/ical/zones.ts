@@ -49,8 +49,11 @@ export function describedZone(
 ): Zone | undefined {
   const changes = definition.children
     .flatMap((observance) => {
-      // Outlook starts its rules in 1601.
-      const start = readStamp(textOf(observance, 'DTSTART')?.replace(/^1[0-8]\d\d/, '1990'), 'UTC');
+      // Outlook starts its rules in 1601, or in the year 1.
+      const start = readStamp(
+        textOf(observance, 'DTSTART')?.replace(/^(0\d|1[0-8])\d\d/, '1990'),
+        'UTC',
+      );
       const offsetMs = offsetMsOf(observance);
       if (!start || Number.isNaN(offsetMs)) return [];
       const repeats = allOf(observance, 'RRULE').flatMap(({ value }) => {
