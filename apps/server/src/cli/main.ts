@@ -1,29 +1,22 @@
 import { Command } from 'commander';
 import { isOutage } from '../db/outage';
 import { codeOf } from '../errors';
-import { backupCommand } from './backup';
-import { collectCommand } from './collect';
-import { demoCommand } from './demo';
-import { readCommand } from './read';
-import { resetLinkCommand } from './reset-link';
-import { serveCommand } from './serve';
-import { sourcesCommand } from './sources';
-import { workerCommand } from './worker';
 
 const program = new Command('arts-events').description(
   'Collects arts events and serves them to the app',
 );
 
-const COMMANDS: Command[] = [
-  serveCommand,
-  demoCommand,
-  collectCommand,
-  readCommand,
-  sourcesCommand,
-  workerCommand,
-  backupCommand,
-  resetLinkCommand,
-];
+/** Loaded on demand, so that a serving process does not carry the collector's libraries. */
+const COMMANDS: Record<string, () => Promise<Command>> = {
+  serve: async () => (await import('./serve')).serveCommand,
+  demo: async () => (await import('./demo')).demoCommand,
+  collect: async () => (await import('./collect')).collectCommand,
+  read: async () => (await import('./read')).readCommand,
+  sources: async () => (await import('./sources')).sourcesCommand,
+  worker: async () => (await import('./worker')).workerCommand,
+  backup: async () => (await import('./backup')).backupCommand,
+  'reset-link': async () => (await import('./reset-link')).resetLinkCommand,
+};
 
 function lineFor(error: unknown): string {
   const message = (error instanceof Error && error.message) || codeOf(error) || String(error);
@@ -31,7 +24,8 @@ function lineFor(error: unknown): string {
 }
 
 try {
-  for (const command of COMMANDS) program.addCommand(command);
+  const named = Object.entries(COMMANDS).find(([name]) => name === process.argv[2]);
+  for (const load of named ? [named[1]] : Object.values(COMMANDS)) program.addCommand(await load());
   await program.parseAsync();
 } catch (error) {
   console.error(process.env.ARTS_LOG_LEVEL === 'debug' ? error : `arts-events: ${lineFor(error)}`);

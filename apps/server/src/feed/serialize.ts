@@ -51,6 +51,14 @@ function writeEntries(parts: string[], entries: FeedEntry[], reasonOf: ReasonOf)
   }
 }
 
+/** Joining them first would make a megabyte of garbage for each request. */
+function bytesOf(parts: string[]): Buffer {
+  const bytes = Buffer.allocUnsafe(parts.reduce((total, { length }) => total + length, 0));
+  let at = 0;
+  for (const part of parts) at += bytes.write(part, at, 'latin1');
+  return bytes;
+}
+
 /**
  * Writes a `FeedResponse`. Events are most of its bulk and the same for everyone, so each is
  * serialized once and only the order and the scores are written for each person.
@@ -70,5 +78,5 @@ export function serializePage(
     for (const { event } of day.runningNow) runs.add(event);
   }
   parts.push('],"runs":[', [...runs].map(runJson).join(), ']}');
-  return Buffer.from(parts.join(''), 'latin1');
+  return bytesOf(parts);
 }
