@@ -192,6 +192,19 @@ describe('discovery', () => {
     expect(await titles(town)).toEqual(['Alder', 'Birch']);
   });
 
+  it('reports a site as blocked when its events page is closed to us', async () => {
+    const town = await startTown({ club: { path: '/', evidence: 'discovered' } });
+    Object.assign(town.sites.club.pages, {
+      '/': homeWith('/events'),
+      '/robots.txt': 'User-agent: *\nDisallow: /events',
+    });
+    await town.collectOn(0);
+    expect(await town.health()).toMatchObject({
+      flags: ['blocked'],
+      error: expect.stringContaining('robots.txt'),
+    });
+  });
+
   it('does not look for a way around a block', async () => {
     const town = await startTown();
     town.sites.club.pages[FEED] = { status: 403 };

@@ -1,3 +1,4 @@
+import { formatDate } from '@arts-events/domain/display';
 import { describe, expect, it } from 'vitest';
 import { day, FEED, page, show, startTown, timesOf } from './testing/town';
 
@@ -79,6 +80,21 @@ it('loses, doubles and falsely cancels nothing through ten days of trouble', asy
   expect(recovered.filter(({ announcedAt }) => announcedAt)).toEqual([]);
   const { body: reactions } = await server.request('GET', '/reactions', { token });
   expect(reactions.map(({ event }) => event.id).sort()).toEqual(first.map(({ id }) => id).sort());
+});
+
+it('keeps every id, and announces nothing, when a feed is redesigned as a plain page', async () => {
+  const town = await startSeason();
+  const before = statuses(await town.events());
+  const cards = SEASON.map(
+    ({ title, on }) =>
+      `<article class="card"><h3>${title}</h3><p>${formatDate(day(on), 'EEE, MMM d')} · 8 PM</p></article>`,
+  );
+  town.sites.club.pages[FEED] = page(`<main><h1>Coming up</h1>${cards.join('')}</main>`);
+  for (const number of [1, 2]) await town.collectOn(number);
+  const events = await town.events();
+  expect(await town.health()).toMatchObject({ flags: [], listingCount: 12 });
+  expect(statuses(events)).toEqual(before);
+  expect(events.filter(({ announcedAt }) => announcedAt)).toEqual([]);
 });
 
 describe('removal', () => {

@@ -2,7 +2,7 @@ import { REGION_ZONE } from '@arts-events/domain/time';
 import type { CatalogVenue, Source } from '../catalog/catalog';
 import { discoverFeed } from '../discover/discover';
 import { isLoopback } from '../fetch/guard';
-import { failedAs } from '../fetch/network';
+import { failedAs, type FetchError } from '../fetch/network';
 import { UnreadableError } from '../readers/reader';
 import { type FeedReading, type PageReader, readFeed } from './pages';
 import type { Feed } from './state';
@@ -21,9 +21,19 @@ function websiteOf(source: Source, venues: CatalogVenue[]): string | undefined {
 async function discover(website: string, reader: PageReader): Promise<Feed | null> {
   // Fetched here so that a site which is down or refuses us is reported as that.
   const home = await reader.fetch({ url: website });
-  const get = async (url: string, headers?: Record<string, string>) =>
-    url === website ? home : reader.fetch({ url, headers });
-  return discoverFeed(website, get, { now: home.fetchedAt, timeZone: REGION_ZONE });
+  let refusal: FetchError | undefined;
+  async function get(url: string, headers?: Record<string, string>) {
+    try {
+      return url === website ? home : await reader.fetch({ url, headers });
+    } catch (error) {
+      if (failedAs(error, 'blocked', 'busy')) refusal ??= error;
+      throw error;
+    }
+  }
+  const found = await discoverFeed(website, get, { now: home.fetchedAt, timeZone: REGION_ZONE });
+  // A search carries on past a refused page, but if it finds nothing, that refusal is the reason.
+  if (!found && refusal) throw refusal;
+  return found;
 }
 
 /** Reads the catalog's feed, or else the one found before, or else looks for one on the website. */
