@@ -9,6 +9,8 @@ export interface Feature {
   rarity: number;
   /** Is it a tag, performer or series on few enough events for three reactions to settle it? */
   isDistinctive: boolean;
+  /** Is it a category so large or so mixed that sharing it is no reason for a Top pick? */
+  isCommon: boolean;
   appeal: number;
 }
 
@@ -24,6 +26,9 @@ export interface IndexedEvent {
 const DISTINCTIVE_SHARE = 0.1;
 /** In a small catalog, a tenth would be too few events for any genre. */
 const DISTINCTIVE_COUNT = 25;
+const COMMON_SHARE = 0.4;
+/** Knowing little of an event does not make it a close match. */
+const MIN_SIZE = 4;
 
 /** Works out once, for everyone, what the statistics say of each feature and event. */
 export class FeatureIndex {
@@ -41,7 +46,7 @@ export class FeatureIndex {
       indexed = {
         features,
         category: this.feature(categoryTerm(event.category)),
-        scale: 1 / Math.max(1, size),
+        scale: 1 / Math.max(MIN_SIZE, size),
         appeal: features.reduce((total, { appeal }) => total + appeal, 0) / features.length,
       };
       this.events.set(event, indexed);
@@ -53,14 +58,15 @@ export class FeatureIndex {
     let feature = this.features.get(term);
     if (!feature) {
       const { eventCount, featureCounts, appeal } = this.stats;
-      const { kind } = splitTerm(term);
+      const { kind, id } = splitTerm(term);
       const count = valueOf(featureCounts, term) ?? 1;
-      const isFew = count <= Math.max(DISTINCTIVE_COUNT, DISTINCTIVE_SHARE * eventCount);
+      const isOver = (share: number) => count > Math.max(DISTINCTIVE_COUNT, share * eventCount);
       feature = {
         term,
         kind,
         rarity: Math.log1p(Math.max(eventCount, count) / count),
-        isDistinctive: isFew && kind !== 'venue' && kind !== 'category',
+        isDistinctive: !isOver(DISTINCTIVE_SHARE) && kind !== 'venue' && kind !== 'category',
+        isCommon: kind === 'category' && (id === 'other' || isOver(COMMON_SHARE)),
         appeal: valueOf(appeal, term) ?? 0,
       };
       this.features.set(term, feature);

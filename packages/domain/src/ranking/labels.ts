@@ -13,7 +13,7 @@ const CATEGORY_NOUNS: Record<Category, [one: string, many: string]> = {
   comedy: ['comedy show', 'comedy shows'],
   film: ['film', 'films'],
   talk: ['talk', 'talks'],
-  other: ['similar event', 'similar events'],
+  other: ['miscellaneous event', 'miscellaneous events'],
 };
 
 const categoryOf = (id: string): Category =>
@@ -60,6 +60,9 @@ export function eventsPhrase(
   const label = termLabel(term, venueNameOf, event);
   switch (kind) {
     case 'tag':
+      // A plural label cannot go before "events": "documentaries", "family events".
+      if (label.endsWith('s'))
+        return `${label} ${['before', 'twice'][count - 1] ?? `${count} times`}`;
       return counted(count, [`${label} event`, `${label} events`]);
     case 'category':
       return counted(count, CATEGORY_NOUNS[categoryOf(id)]);

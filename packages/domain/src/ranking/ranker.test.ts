@@ -33,6 +33,18 @@ describe('learning', () => {
     ).toBeLessThan(5);
   });
 
+  it('does not make a Top pick of an event that is merely another concert', () => {
+    const bare = makeEvent({ venueId: 'elsewhere' });
+    const concerts = [...season, bare].map((event) => ({ ...event, category: 'concert' }));
+    const reactions = reacting('like', concerts.slice(0, 5));
+    const ranking = createRanker(buildRankingStats(concerts, []), [bare])({
+      reactions,
+      stated: NOTHING_STATED,
+    });
+    expect(ranking.scoreTerms(bare).tagBoostMatch).toBe(0);
+    expect(ranking.ceiling(bare)).toBeLessThan(0.7);
+  });
+
   it('sinks a genre after three dislikes, however long ago, without dropping it', () => {
     const ranking = rankSeason([...three('dislike', 'punk'), ...reacting('like', tagged('folk'))]);
     expect(bands(ranking, tagged('punk'))).toEqual(['others']);

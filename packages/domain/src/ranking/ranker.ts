@@ -111,12 +111,14 @@ export class Ranking {
     let liking = 0;
     let isStreak = false;
     let isRejected = false;
+    let hasGrounds = false;
     for (const feature of features) {
       const opinion = learning.opinions.get(feature);
       if (!opinion) continue;
       liking += opinion.weight * scale;
       isStreak ||= opinion.isStreak;
       isRejected ||= opinion.isRejected;
+      hasGrounds ||= opinion.weight > 0 && !feature.isCommon;
     }
     const isBoosted =
       this.hasStatedTerms && features.some(({ term }) => stated.parsedBoosts.has(term));
@@ -137,7 +139,7 @@ export class Ranking {
     const likes = (inCategory?.likes ?? 0) + (isPicked ? PICKED_CATEGORY_LIKES : 0);
     return {
       categoryLikeRatio: likes / (likes + (inCategory?.dislikes ?? 0) + PRIOR_REACTIONS),
-      settledBoost: isWanted ? 1 : isUnwanted || liking <= 0 ? 0 : null,
+      settledBoost: isWanted ? 1 : isUnwanted || liking <= 0 || !hasGrounds ? 0 : null,
       tagBlockMatch: isBlocked ? 1 : FULL_AVERSION * aversion,
       followedVenue: isFollowed ? 1 : 0,
       avoidedVenue: isAvoided ? 1 : 0,

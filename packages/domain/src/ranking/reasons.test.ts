@@ -10,6 +10,12 @@ const jazz = tagged('jazz')[5];
 it.each([
   ['You liked 3 jazz events', jazzLikes, {}, jazz],
   ['You liked 3 jazz events', jazzLikes, {}, tagged('bebop')[5]],
+  [
+    'You liked documentaries 3 times',
+    reacting('like', tagged('documentary').slice(0, 3)),
+    {},
+    tagged('documentary')[5],
+  ],
   ['You liked this', jazzLikes, {}, jazzLikes[0].event],
   ['You asked for jazz', [], { parsedBoosts: ['jazz'] }, jazz],
   ['You asked for films', [], { parsedBoosts: ['category:film'] }, tagged('horror')[0]],
