@@ -24,6 +24,7 @@ describe('searching events', () => {
     ['wnter sonngs', ['trio']],
     ['jazz', ['trio']],
     ['maple', ['band']],
+    ['mapel hall', ['band']],
     ['the the', ['band']],
     ['the paper moon at corner club', ['first', 'again']],
     ['paper', ['first', 'again']],

@@ -1,4 +1,4 @@
-import MiniSearch, { type Options, type SearchResult } from 'minisearch';
+import MiniSearch, { type Options, type Query, type SearchResult } from 'minisearch';
 import type { SearchResponse } from './api';
 import { CATEGORY_LABELS } from './display';
 import type { EventSummary, Venue } from './records';
@@ -19,21 +19,29 @@ function queryWords(query: string): string[] {
   return telling.length > 0 ? telling : words;
 }
 
-/** A short word has too many neighbors to guess at, and 2026 is not a typo of 2027. */
-function typosAllowed(word: string): number {
-  if (word.length < 4 || /\d/.test(word)) return 0;
-  return word.length < 6 ? 1 : 2;
+/** The word with a typo put right, in each way that it might be. */
+function nearMisses(word: string): Query {
+  // A short word has too many neighbors to guess at, and 2026 is not a typo of 2027.
+  if (word.length < 4 || /\d/.test(word)) return word;
+  if (word.length >= 6) return { queries: [word], fuzzy: 2 };
+  // Swapped letters count as two edits, and allowing any two would match too much here.
+  const swaps = Array.from(
+    { length: word.length - 1 },
+    (_, at) => word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2),
+  );
+  return { combineWith: 'OR', queries: [{ queries: [word], fuzzy: 1 }, ...swaps] };
 }
 
 function createIndex<Entry>(boost: Record<string, number>) {
   const options: Options<Entry> = { fields: Object.keys(boost), tokenize: wordsOf };
   const index = new MiniSearch<Entry>(options);
-  const find = (query: string, fuzzy: false | typeof typosAllowed) =>
-    index.search(query, { tokenize: queryWords, combineWith: 'AND', prefix: true, fuzzy, boost });
+  const findAll = (queries: Query[]) =>
+    index.search({ combineWith: 'AND', queries }, { prefix: true, boost });
   /** Near misses are offered only when nothing matches as typed. */
   const search = (query: string): SearchResult[] => {
-    const exact = find(query, false);
-    return exact.length > 0 ? exact : find(query, typosAllowed);
+    const words = queryWords(query);
+    const exact = findAll(words);
+    return exact.length > 0 ? exact : findAll(words.map(nearMisses));
   };
   return { index, search };
 }

@@ -1,4 +1,4 @@
-/** Works something out once for each snapshot or outlook, and lets it go along with that. */
+/** Works something out once for each object, such as a snapshot, and lets it go with that object. */
 export function derivedOnce<Source extends object, Value>(
   derive: (source: Source) => Value,
 ): (source: Source) => Value {

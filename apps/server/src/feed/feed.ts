@@ -1,7 +1,7 @@
 import type { FeedDetailsResponse } from '@arts-events/domain/api';
 import { eventsOn } from '@arts-events/domain/feed/days';
 import { reasonFor } from '@arts-events/domain/ranking/reasons';
-import type { Filter } from '@arts-events/domain/records';
+import type { EventSummary, Filter } from '@arts-events/domain/records';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { derivedOnce } from '../catalog/derived';
@@ -50,8 +50,8 @@ export function personalFeed(
     ranking,
   });
   const { venueNameOf } = outlook.snapshot.places;
-  const body = serializePage(page, (event) => reasonFor(ranking, event, venueNameOf));
-  return new PreparedJson(body);
+  const reasonOf = derivedOnce((event: EventSummary) => reasonFor(ranking, event, venueNameOf));
+  return new PreparedJson(serializePage(page, reasonOf));
 }
 
 async function readDetails(db: Database, ids: string[]): Promise<PreparedJson> {
