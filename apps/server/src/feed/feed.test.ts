@@ -122,6 +122,23 @@ describe('a signed-in feed', () => {
     expect((await server.request('GET', '/feed?filter=films')).status).toBe(401);
   });
 
+  it('gives each of many readers at once their own compressed page', async () => {
+    const readers = [];
+    for (const { id } of events) {
+      readers.push(await server.signIn());
+      await server.react(readers.at(-1).token, id, 'hide');
+    }
+    const expected = await Promise.all(readers.map(({ token }) => feed('', token)));
+    async function unzipped({ token }) {
+      const headers = { 'accept-encoding': 'gzip' };
+      const { bytes } = await server.request('GET', '/feed', { token, headers });
+      return JSON.parse(gunzipSync(bytes).toString());
+    }
+    for (let round = 0; round < 3; round += 1) {
+      expect(await Promise.all(readers.map(unzipped))).toEqual(expected);
+    }
+  });
+
   it('refuses a token that it does not know', async () => {
     expect((await server.request('GET', '/feed', { token: 'stale' })).status).toBe(401);
   });

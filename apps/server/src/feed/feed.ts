@@ -10,7 +10,8 @@ import type { CatalogSnapshot } from '../catalog/snapshot';
 import { inBatches } from '../collection/batches';
 import { findEvents } from '../collection/store';
 import type { Database } from '../db/database';
-import { PreparedJson } from '../http/prepared-json';
+import { takeBuffer } from '../http/buffer-pool';
+import { PreparedJson, SingleUseJson } from '../http/prepared-json';
 import type { Person } from '../ranking/people';
 import { pageOf, type PageRange } from './page';
 import { serializePage } from './serialize';
@@ -51,7 +52,7 @@ export function personalFeed(
   });
   const { venueNameOf } = outlook.snapshot.places;
   const reasonOf = derivedOnce((event: EventSummary) => reasonFor(ranking, event, venueNameOf));
-  return new PreparedJson(serializePage(page, reasonOf));
+  return new SingleUseJson(serializePage(page, reasonOf, takeBuffer));
 }
 
 async function readDetails(db: Database, ids: string[]): Promise<PreparedJson> {

@@ -52,8 +52,8 @@ function writeEntries(parts: string[], entries: FeedEntry[], reasonOf: ReasonOf)
 }
 
 /** Joining them first would make a megabyte of garbage for each request. */
-function bytesOf(parts: string[]): Buffer {
-  const bytes = Buffer.allocUnsafe(parts.reduce((total, { length }) => total + length, 0));
+function bytesOf(parts: string[], allocate: (length: number) => Buffer): Buffer {
+  const bytes = allocate(parts.reduce((total, { length }) => total + length, 0));
   let at = 0;
   for (const part of parts) at += bytes.write(part, at, 'latin1');
   return bytes;
@@ -66,6 +66,7 @@ function bytesOf(parts: string[]): Buffer {
 export function serializePage(
   { days, ...paging }: FeedPage,
   reasonOf: ReasonOf = () => null,
+  allocate: (length: number) => Buffer = Buffer.alloc,
 ): Buffer {
   const runs = new Set<EventSummary>();
   const parts = [openedJson(paging), ',"days":['];
@@ -78,5 +79,5 @@ export function serializePage(
     for (const { event } of day.runningNow) runs.add(event);
   }
   parts.push('],"runs":[', [...runs].map(runJson).join(), ']}');
-  return bytesOf(parts);
+  return bytesOf(parts, allocate);
 }

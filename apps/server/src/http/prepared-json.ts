@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { recycleBuffer } from './buffer-pool';
 
 const compress = promisify(gzip);
 const OUTPUT_CHUNK_BYTES = 256 * 1024;
@@ -10,9 +11,9 @@ const OUTPUT_CHUNK_BYTES = 256 * 1024;
 /** An answer that is hashed and compressed once, however many times it is sent. */
 export class PreparedJson {
   private readonly etag: string;
-  private gzipped: Promise<Buffer> | undefined;
+  protected gzipped: Promise<Buffer> | undefined;
 
-  constructor(private readonly body: Buffer) {
+  constructor(protected readonly body: Buffer) {
     this.etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
   }
 
@@ -28,5 +29,15 @@ export class PreparedJson {
     if (!negotiate(headers['accept-encoding'] ?? '', ['gzip'])) return reply.send(this.body);
     this.gzipped ??= compress(this.body, { chunkSize: OUTPUT_CHUNK_BYTES });
     return reply.header('content-encoding', 'gzip').send(await this.gzipped);
+  }
+}
+
+/** One person's answer, in a pooled buffer, to be sent once. */
+export class SingleUseJson extends PreparedJson {
+  override async send(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+    await super.send(request, reply);
+    // Sent as it is, the body may still be in the socket's hands.
+    if (this.gzipped) recycleBuffer(this.body);
+    return reply;
   }
 }
