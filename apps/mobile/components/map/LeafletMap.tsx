@@ -11,10 +11,12 @@ import { useTheme } from '../../theme/theme';
 import { nameLayer, outlineLayer, type Outlines, positionLayer } from './leaflet-layers';
 import { LeafletMarker } from './LeafletMarker';
 import { clusterLabel, MAP_LABEL, type MapPin, pinLabel, type VenueMapProps } from './map-props';
-import { ClusterFace, PIN_SIZE, PinFace } from './PinFaces';
+import { ClusterFace, PinFace } from './PinFaces';
 
 const MIN_ZOOM = 9;
 const MAX_ZOOM = 18;
+/** Clusters are made for whole zooms. This keeps pins apart at the half zoom below, too. */
+const CLUSTER_RADIUS_PX = 54;
 const TILE_PX = 256;
 const WORLD: [number, number, number, number] = [-180, -90, 180, 90];
 
@@ -130,7 +132,7 @@ function MapContent({
 }
 
 const clusterPins = (pins: MapPin[]) =>
-  new Supercluster<MapPin>({ radius: PIN_SIZE, extent: TILE_PX, maxZoom: MAX_ZOOM }).load(
+  new Supercluster<MapPin>({ radius: CLUSTER_RADIUS_PX, extent: TILE_PX, maxZoom: MAX_ZOOM }).load(
     pins.map((pin) => ({
       type: 'Feature',
       properties: pin,
@@ -163,7 +165,7 @@ function Pins({ map, zoom, pins, focusedVenueId, onSelect }: PinsProps) {
     </LeafletMarker>
   );
 
-  const markers = clusters.getClusters(WORLD, zoom).map(({ geometry, properties }) => {
+  const markers = clusters.getClusters(WORLD, Math.ceil(zoom)).map(({ geometry, properties }) => {
     if (!('cluster' in properties)) return markerFor(properties);
     const [lon = 0, lat = 0] = geometry.coordinates;
     const venueIds = clusters

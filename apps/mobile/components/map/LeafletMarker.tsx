@@ -30,9 +30,9 @@ export function LeafletMarker({
       .on('click', () => press())
       .on('keypress', ({ originalEvent }: LeafletKeyboardEvent) => {
         if (['Enter', ' '].includes(originalEvent.key)) press();
-      })
-      .addTo(map);
-    layer.getElement()?.setAttribute('aria-label', label);
+      });
+    // The element exists only once the map has a view, which may be after this effect.
+    layer.on('add', () => layer.getElement()?.setAttribute('aria-label', label)).addTo(map);
     return () => void layer.remove();
   }, [map, face, lat, lon, label, isRaised]);
 

@@ -48,8 +48,6 @@ function nameMarker(name: string, at: L.LatLng, widthPx: number, colors: Colors)
     html: text,
     className: '',
     iconSize: [widthPx, typography.tag.lineHeight],
-    // Low enough to clear a pin on the same spot.
-    iconAnchor: [widthPx / 2, -NAME_HEIGHT_PX / 2],
   });
   return L.marker(at, { icon, interactive: false, keyboard: false, pane: 'overlayPane' });
 }
@@ -71,9 +69,13 @@ export function nameLayer(
 ): L.Layer {
   const names = L.layerGroup();
   const taken: L.Bounds[] = [];
+  const belowItsPin = ({ name, lat, lon }: PlaceName) => {
+    const at = map.unproject(map.project([lat, lon], zoom).add([0, NAME_HEIGHT_PX]), zoom);
+    return { name, lat: at.lat, lon: at.lng };
+  };
   const places =
     zoom >= NEIGHBORHOOD_NAMES_FROM_ZOOM
-      ? [...suburbs, ...inLayer(outlines, 'label').map(placeNameOf)]
+      ? [...suburbs.map(belowItsPin), ...inLayer(outlines, 'label').map(placeNameOf)]
       : inLayer(outlines, 'jurisdiction').map(placeNameOf);
   for (const { name, lat, lon } of places) {
     const at = L.latLng(lat, lon);
