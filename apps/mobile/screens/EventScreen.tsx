@@ -56,7 +56,7 @@ function EventPage({ event, details, venue, hasFailed }: ShownEvent & { hasFaile
                 variant="outlined"
                 icon="map-outline"
                 label="Show on map"
-                onPress={() => router.navigate(`/map?event=${event.id}`)}
+                onPress={() => router.dismissTo(`/map?event=${event.id}`)}
               />
             </>
           )}

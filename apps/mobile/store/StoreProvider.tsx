@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, useEffect, useLayoutEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { persist, restoreState } from './persistence';
 import { type AppStore, createStore } from './store';
@@ -10,7 +10,8 @@ export function StoreProvider({ children }: PropsWithChildren) {
 
   useEffect(() => void restoreState().then((state) => setStore(createStore(state))), []);
 
-  useEffect(() => {
+  // A layout effect, so that saving has begun before any screen's effect changes the store.
+  useLayoutEffect(() => {
     const stops = store ? [persist(store), keepInSync(store)] : [];
     return () => stops.forEach((stop) => stop());
   }, [store]);

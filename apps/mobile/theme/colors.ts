@@ -38,7 +38,7 @@ const dark: Colors = {
   onAccent: '#1C1C1C',
   accentTint: '#43301F',
   decoration: '#FF8C42',
-  divider: '#3D3D3D',
+  divider: '#474747',
   outline: '#8A8378',
   success: '#7CCB80',
   danger: '#FF8F82',

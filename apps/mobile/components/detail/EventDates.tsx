@@ -26,7 +26,7 @@ export function NextDate({ event }: { event: EventSummary }) {
         `Through ${formatDate(last, 'MMMM d, yyyy')}`,
         `From ${event.timePrecision === 'exact' ? formatOccurrence(event.startsAt, 'exact') : formatDate(first, 'MMMM d, yyyy')}`,
       ]
-    : [formatDate(date, 'EEEE, MMMM d, yyyy'), formatTimes(times, event.timePrecision)];
+    : [formatDate(date, 'EEEE, MMM d, yyyy'), formatTimes(times, event.timePrecision)];
   const leaf = isSpan(event) ? last : date;
   return (
     <View style={styles.row}>

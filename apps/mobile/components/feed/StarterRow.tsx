@@ -12,7 +12,7 @@ import { EventCard } from '../events/EventCard';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
-const CARD_WIDTH = 272;
+const CARD_WIDTH = 256;
 
 export function StarterRow({ events, cardHeight }: { events: EventSummary[]; cardHeight: number }) {
   const styles = useStyles();
