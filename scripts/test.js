@@ -1,8 +1,4 @@
-import { buildWebIfStale, installIfStale, run } from './steps.js';
+import { installIfStale, run } from './steps.js';
 
 installIfStale();
-run('npm run lint');
-run('npm run typecheck');
-run('npm test --workspace apps/mobile');
-buildWebIfStale();
-run('npx vitest run');
+for (const script of ['lint', 'format:check', 'typecheck', 'test:suites']) run(`npm run ${script}`);
