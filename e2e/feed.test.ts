@@ -174,7 +174,9 @@ describeInBrowser('the feed', () => {
 
   test('opens from the cache, with details, when the server is out of reach', async () => {
     const { server, page } = await openAsGuest([quartet]);
-    await page.waitForFunction(() => localStorage.getItem('feed/0')?.includes('Two sets'));
+    await eventually(() => page.evaluate(() => localStorage.getItem('feed/0') ?? '')).toContain(
+      'Two sets',
+    );
     server.setFailure('drop');
     await page.reload();
     await text(page, /You’re offline/).waitFor();

@@ -5,7 +5,7 @@ import { callApi } from './call-api';
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = async (call, { dispatch }) => {
   try {
-    return { data: await dispatch(callApi<unknown>(call)) };
+    return { data: await dispatch<Promise<unknown>>(callApi<unknown>(call)) };
   } catch (error) {
     return { error: failureOf(error) };
   }
