@@ -31,8 +31,7 @@ export async function serve(settings: Settings): Promise<void> {
     try {
       await context.catalog.refresh();
       await listen(app, context);
-      announce(context);
-      await runUntilStopped(context);
+      await runUntilStopped(context, () => announce(context));
     } finally {
       await app.close();
     }

@@ -10,8 +10,7 @@ export const workerCommand = new Command('worker')
   .addOption(noCollectOption())
   .addOption(nowOption())
   .action((flags: Flags) =>
-    withContext(readSettings(flags), (context) => {
-      console.log('The worker is running.');
-      return runUntilStopped(context);
-    }),
+    withContext(readSettings(flags), (context) =>
+      runUntilStopped(context, () => console.log('The worker is running.')),
+    ),
   );

@@ -17,10 +17,13 @@ function stopSignal(): Promise<void> {
 }
 
 /** Runs the jobs, and collection if it is on, until the process is told to stop. */
-export async function runUntilStopped(context: Context): Promise<void> {
+export async function runUntilStopped(context: Context, announce: () => void): Promise<void> {
+  // Whoever reads the announcement may send a signal straight away.
+  const stopped = stopSignal();
+  announce();
   const stopJobs = startJobs(context, JOBS);
   const stopCollecting = context.settings.shouldCollect ? startCollecting(context) : undefined;
-  await stopSignal();
+  await stopped;
   stopJobs();
   stopCollecting?.();
 }
