@@ -3,6 +3,8 @@ import { featuresOf, type Rankable } from './features';
 import type { RankingStats } from './stats';
 
 export interface Feature {
+  /** Counts up from 0 within one index. */
+  id: number;
   term: Term;
   kind: TermKind;
   /** Liking something rare says more than liking something common. */
@@ -16,7 +18,8 @@ export interface Feature {
 
 export interface IndexedEvent {
   features: Feature[];
-  category: Feature;
+  featureIds: number[];
+  categoryId: number;
   /** Each feature's share, so that an event with many does not outweigh one with few. */
   scale: number;
   /** The mean appeal of its features. */
@@ -37,6 +40,10 @@ export class FeatureIndex {
 
   constructor(private readonly stats: RankingStats) {}
 
+  get featureCount(): number {
+    return this.features.size;
+  }
+
   event(event: Rankable): IndexedEvent {
     let indexed = this.events.get(event);
     if (!indexed) {
@@ -45,7 +52,8 @@ export class FeatureIndex {
       const size = features.length - Math.max(0, event.performers.length - 1);
       indexed = {
         features,
-        category: this.feature(categoryTerm(event.category)),
+        featureIds: features.map(({ id }) => id),
+        categoryId: this.feature(categoryTerm(event.category)).id,
         scale: 1 / Math.max(MIN_SIZE, size),
         appeal: features.reduce((total, { appeal }) => total + appeal, 0) / features.length,
       };
@@ -54,7 +62,7 @@ export class FeatureIndex {
     return indexed;
   }
 
-  private feature(term: Term): Feature {
+  feature(term: Term): Feature {
     let feature = this.features.get(term);
     if (!feature) {
       const { eventCount, featureCounts, appeal } = this.stats;
@@ -62,6 +70,7 @@ export class FeatureIndex {
       const count = valueOf(featureCounts, term) ?? 1;
       const isOver = (share: number) => count > Math.max(DISTINCTIVE_COUNT, share * eventCount);
       feature = {
+        id: this.features.size,
         term,
         kind,
         rarity: Math.log1p(Math.max(eventCount, count) / count),

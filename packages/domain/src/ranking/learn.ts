@@ -1,23 +1,12 @@
 import type { ReactionKind } from '../records';
+import { categoryTerm, type Term, venueTerm } from '../terms';
 import { isKindOf } from '../vocabulary/tags';
-import type { Feature, FeatureIndex } from './feature-index';
-import type { Taste } from './taste';
-
-/** What one person's reactions say of one feature. */
-export interface Opinion {
-  feature: Feature;
-  likes: number;
-  dislikes: number;
-  /** Above 0 for a liking, below for an aversion. */
-  weight: number;
-  /** Three net likes among the last ten reactions. */
-  isStreak: boolean;
-  /** Three net dislikes, however long ago. */
-  isRejected: boolean;
-}
+import type { FeatureIndex } from './feature-index';
+import { type Opinion, Opinions, STATED } from './opinions';
+import type { StatedTaste, Taste } from './taste';
 
 export interface Learning {
-  opinions: Map<Feature, Opinion>;
+  opinions: Opinions;
   reactionTo: Map<string, ReactionKind>;
   likeCount: number;
   /** How much the crowd counts: as much as this person's likes agree with it. */
@@ -34,34 +23,35 @@ const RECENT_REACTIONS = 10;
 const SETTLING_REACTIONS = 3;
 const CROWD_WEIGHT = 2;
 
-interface Tally extends Opinion {
-  forceFor: number;
-  forceAgainst: number;
-  recentNet: number;
+function statementsOf(stated: StatedTaste): [terms: Term[], bit: number][] {
+  return [
+    [stated.parsedBoosts, STATED.boost],
+    [stated.parsedBlocks, STATED.block],
+    [stated.followedVenueIds.map(venueTerm), STATED.followed],
+    [stated.avoidedVenueIds.map(venueTerm), STATED.avoided],
+    [stated.categories.map(categoryTerm), STATED.picked],
+  ];
 }
 
-function newTally(feature: Feature): Tally {
-  return {
-    feature,
-    likes: 0,
-    dislikes: 0,
-    weight: 0,
-    isStreak: false,
-    isRejected: false,
-    forceFor: 0,
-    forceAgainst: 0,
-    recentNet: 0,
-  };
+function tally(opinion: Opinion, isLike: boolean, force: number, isRecent: boolean): void {
+  if (isLike) {
+    opinion.likes += 1;
+    opinion.forceFor += force;
+  } else {
+    opinion.dislikes += 1;
+    opinion.forceAgainst += force;
+  }
+  if (isRecent) opinion.recentNet += isLike ? 1 : -1;
 }
 
-function settle(tally: Tally): void {
-  const { feature, forceFor, forceAgainst } = tally;
-  tally.weight =
-    ((forceFor - DISLIKE_WEIGHT * forceAgainst) / (forceFor + forceAgainst + PRIOR_REACTIONS)) *
-    feature.rarity;
-  tally.isStreak = feature.isDistinctive && tally.recentNet >= SETTLING_REACTIONS;
-  tally.isRejected =
-    feature.isDistinctive && !tally.isStreak && tally.dislikes - tally.likes >= SETTLING_REACTIONS;
+function settle(opinion: Opinion): void {
+  const { feature, likes, dislikes, forceFor, forceAgainst } = opinion;
+  const balance =
+    (forceFor - DISLIKE_WEIGHT * forceAgainst) / (forceFor + forceAgainst + PRIOR_REACTIONS);
+  opinion.weight = balance * feature.rarity;
+  opinion.isStreak = feature.isDistinctive && opinion.recentNet >= SETTLING_REACTIONS;
+  opinion.isRejected =
+    feature.isDistinctive && !opinion.isStreak && dislikes - likes >= SETTLING_REACTIONS;
 }
 
 /** Disliking three metal shows rejects metal, not all of rock. */
@@ -77,40 +67,35 @@ function spareBroaderTags(opinions: Opinion[]): void {
   }
 }
 
-/** A pure function of the reactions, so undoing one restores exactly what came before. */
-export function learn(reactions: Taste['reactions'], index: FeatureIndex): Learning {
-  const tallies = new Map<Feature, Tally>();
-  const taught = reactions.filter(({ kind }) => kind !== 'hide');
-  let [likeCount, likedAppeal] = [0, 0];
-  taught.forEach(({ kind, event }, position) => {
-    const age = taught.length - 1 - position;
+/** A pure function of the taste, so undoing a reaction restores exactly what came before. */
+export function learn({ stated, reactions }: Taste, index: FeatureIndex): Learning {
+  const lessons = reactions
+    .filter(({ kind }) => kind !== 'hide')
+    .map(({ kind, event }) => ({ isLike: kind === 'like', event: index.event(event) }));
+  const statements = statementsOf(stated).map(([terms, bit]) => ({
+    bit,
+    features: terms.map((term) => index.feature(term)),
+  }));
+  const opinions = new Opinions(index.featureCount);
+
+  for (const { features, bit } of statements) {
+    for (const feature of features) opinions.of(feature).stated |= bit;
+  }
+  lessons.forEach(({ isLike, event }, position) => {
+    const age = lessons.length - 1 - position;
     const force = (1 + 0.5 ** (age / HALF_LIFE_REACTIONS)) / 2;
-    const recent = age < RECENT_REACTIONS ? 1 : 0;
-    const { features, appeal } = index.event(event);
-    if (kind === 'like') {
-      likeCount += 1;
-      likedAppeal += appeal;
-    }
-    for (const feature of features) {
-      let tally = tallies.get(feature);
-      if (!tally) tallies.set(feature, (tally = newTally(feature)));
-      if (kind === 'like') {
-        tally.likes += 1;
-        tally.forceFor += force;
-        tally.recentNet += recent;
-      } else {
-        tally.dislikes += 1;
-        tally.forceAgainst += force;
-        tally.recentNet -= recent;
-      }
-    }
+    for (const feature of event.features)
+      tally(opinions.of(feature), isLike, force, age < RECENT_REACTIONS);
   });
-  tallies.forEach(settle);
-  spareBroaderTags([...tallies.values()]);
+  opinions.all.forEach(settle);
+  spareBroaderTags(opinions.all);
+
+  const likes = lessons.filter(({ isLike }) => isLike);
+  const likedAppeal = likes.reduce((total, { event }) => total + event.appeal, 0);
   return {
-    opinions: tallies,
+    opinions,
     reactionTo: new Map(reactions.map(({ kind, event }) => [event.id, kind])),
-    likeCount,
-    crowdWeight: CROWD_WEIGHT * Math.max(0, likedAppeal / (likeCount + PRIOR_REACTIONS)),
+    likeCount: likes.length,
+    crowdWeight: CROWD_WEIGHT * Math.max(0, likedAppeal / (likes.length + PRIOR_REACTIONS)),
   };
 }

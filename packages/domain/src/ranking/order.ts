@@ -1,6 +1,6 @@
 import type { Rankable } from './features';
 import type { Match } from './ranker';
-import { BANDS, bandOf } from './score';
+import { type Band, BANDS, bandOf } from './score';
 
 interface Ranked {
   event: Rankable;
@@ -12,24 +12,27 @@ const FIRST_PLACES_PER_VENUE = 2;
 
 /** Shares out a band's first places. Whatever had to give way comes straight after them. */
 function vary<Entry extends Ranked>(entries: Entry[]): Entry[] {
-  const first: Entry[] = [];
-  const rest = entries.filter((entry) => {
-    if (first.length === FIRST_PLACES) return true;
+  const [first, passedOver]: [Entry[], Entry[]] = [[], []];
+  for (const entry of entries) {
+    if (first.length === FIRST_PLACES) break;
     const { venueId, seriesKey } = entry.event;
     const isRepeat =
       (venueId &&
         first.filter(({ event }) => event.venueId === venueId).length >= FIRST_PLACES_PER_VENUE) ||
       (seriesKey && first.some(({ event }) => event.seriesKey === seriesKey));
-    if (!isRepeat) first.push(entry);
-    return isRepeat;
-  });
-  return first.concat(rest);
+    (isRepeat ? passedOver : first).push(entry);
+  }
+  return first.concat(passedOver, entries.slice(first.length + passedOver.length));
 }
+
+const byAffinity = (a: Ranked, b: Ranked) => (b.match?.affinity ?? 0) - (a.match?.affinity ?? 0);
 
 /** Band by band, then by affinity. Ties keep the order that they came in. */
 export function orderByMatch<Entry extends Ranked>(entries: readonly Entry[]): Entry[] {
-  const sorted = [...entries].sort((a, b) => (b.match?.affinity ?? 0) - (a.match?.affinity ?? 0));
-  return BANDS.flatMap((band) =>
-    vary(sorted.filter(({ match }) => bandOf(match?.score ?? 0) === band)),
+  const bands: Record<Band, Entry[]> = { top: [], good: [], others: [] };
+  for (const entry of entries) bands[bandOf(entry.match?.score ?? 0)].push(entry);
+  return BANDS.reduce<Entry[]>(
+    (ordered, band) => ordered.concat(vary(bands[band].sort(byAffinity))),
+    [],
   );
 }

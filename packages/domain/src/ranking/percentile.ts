@@ -13,20 +13,15 @@ export function evenSample<Item extends { id: string }>(items: readonly Item[]):
 export function percentilesAmong(values: number[]): (value: number) => number {
   const sorted = new Float64Array(values).sort();
 
-  function countBelow(value: number, orEqual: boolean): number {
+  return (value) => {
     let low = 0;
     let high = sorted.length;
     while (low < high) {
       const middle = (low + high) >> 1;
-      const other = sorted[middle] ?? 0;
-      if (other < value || (orEqual && other === value)) low = middle + 1;
+      if ((sorted[middle] ?? 0) < value) low = middle + 1;
       else high = middle;
     }
-    return low;
-  }
-
-  return (value) =>
-    sorted.length === 0
-      ? 1
-      : (countBelow(value, false) + countBelow(value, true)) / 2 / sorted.length;
+    while (high < sorted.length && sorted[high] === value) high += 1;
+    return sorted.length === 0 ? 1 : (low + high) / 2 / sorted.length;
+  };
 }

@@ -5,7 +5,7 @@ import { rankSeason, reacting, season, tagged } from '../testing/season';
 import { orderByMatch } from './order';
 import { createRanker } from './ranker';
 import { matchBreakdown, reasonFor } from './reasons';
-import { bandOf } from './score';
+import { bandOf, SCORE_WEIGHTS } from './score';
 import { pickStarters } from './starters';
 import { buildRankingStats } from './stats';
 import { NOTHING_STATED } from './taste';
@@ -183,7 +183,7 @@ describe('for any taste', () => {
         0.15 * t.followedVenue -
         t.avoidedVenue;
       const { score } = ranking.match(event);
-      expect(Object.values(t).every((value) => value >= 0 && value <= 1)).toBe(true);
+      expect(Object.keys(SCORE_WEIGHTS).every((name) => t[name] >= 0 && t[name] <= 1)).toBe(true);
       expect(Math.abs(score - Math.min(1, Math.max(0, sum)))).toBeLessThan(0.00501);
       expect(score).toBeLessThanOrEqual(ranking.ceiling(event));
     });

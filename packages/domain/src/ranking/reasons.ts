@@ -2,7 +2,7 @@ import type { ReactionKind } from '../records';
 import { categoryTerm, type Term, venueTerm } from '../terms';
 import { featuresOf, type Rankable } from './features';
 import { categoryPlural, eventsPhrase, termLabel, type VenueNameOf } from './labels';
-import type { Opinion } from './learn';
+import type { Opinion } from './opinions';
 import type { Ranking } from './ranker';
 import { BASE_SCORE, pointsOf, SCORE_WEIGHTS, type ScoreTerms } from './score';
 
@@ -18,9 +18,11 @@ const disliked = (opinions: Opinion[]) =>
 
 /** The first of these terms that the event has, as it reads inside a sentence. */
 function statedFor(terms: Term[], event: Rankable, venueNameOf: VenueNameOf): string | undefined {
-  const term = featuresOf(event).find((feature) => terms.includes(feature));
-  if (term === categoryTerm(event.category)) return categoryPlural(event.category);
-  return term && termLabel(term, venueNameOf, event);
+  const term = terms.find((stated) => featuresOf(event).includes(stated));
+  if (!term) return undefined;
+  return term === categoryTerm(event.category)
+    ? categoryPlural(event.category)
+    : termLabel(term, venueNameOf, event);
 }
 
 function boostReason(ranking: Ranking, event: Rankable, venueNameOf: VenueNameOf): string | null {
