@@ -40,6 +40,8 @@ export interface Source {
   mayBeEmpty: boolean;
   /** A general calendar, such as a library's: only what is recognizably arts is kept. */
   isMixed: boolean;
+  /** What all its listings are, such as film or jazz, where they do not say so themselves. */
+  genres?: string[];
   /** Listings whose titles match are left out. */
   skipTitles: RegExp | null;
 }

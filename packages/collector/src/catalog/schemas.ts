@@ -76,6 +76,7 @@ export const sourceSchema = entry({
   apiKey: entry({ variable: text, parameter: text }).nullable().default(null),
   mayBeEmpty: flag(false),
   mixed: flag(false),
+  genres: array(text).optional(),
   skipTitles: optionalText.test('pattern', '${path} is not a valid regular expression', isPattern),
 }).test(
   'venue',

@@ -25,7 +25,10 @@ export function createPreparer(catalog: Pick<Catalog, 'venues'>): Preparer {
     const isSkipped = [published, listing].some(({ title }) => source.skipTitles?.test(title));
     const venue = listing.title && !isSkipped ? place(listing, source) : null;
     if (!venue) return null;
-    const { category, ...found } = classify(listing, venue, { isMixed: source.isMixed });
+    const genres = [...(source.genres ?? []), ...(listing.genres ?? [])];
+    const { category, ...found } = classify({ ...listing, genres }, venue, {
+      isMixed: source.isMixed,
+    });
     return category === 'not-arts' ? null : { listing, venueId: venue.id, category, ...found };
   };
 }

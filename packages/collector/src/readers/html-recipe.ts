@@ -25,6 +25,7 @@ export interface HtmlRecipe extends Partial<
   Record<(typeof TEXTS)[number] | 'description' | 'genres' | 'performers', Spot>
 > {
   id: string;
+  request?: Reader['request'];
   /** A selector that only this site or platform's pages match. */
   marker: string;
   cards: string;
@@ -34,7 +35,7 @@ export interface HtmlRecipe extends Partial<
   start?: Spot;
   end?: Spot;
   /** The date and time as people write them; every match of every spot is joined. */
-  when: Spot[];
+  when: (Spot | { parts: Spot[]; separator: string })[];
   link?: string;
   image?: string;
   status?: Spot;
@@ -70,7 +71,9 @@ function entryOf(card: Card, recipe: HtmlRecipe, zone: string): Entry {
   );
   const entry: Entry = {
     timing: readTiming(all(recipe.start)[0], all(recipe.end)[0], zone),
-    url: recipe.isDetail ? undefined : all({ select: recipe.link ?? 'a', attribute: 'href' })[0],
+    url: recipe.isDetail
+      ? undefined
+      : (all({ select: recipe.link ?? 'a', attribute: 'href' })[0] ?? card.attr('href')),
     image: pictures.find((link) => !link.startsWith('data:')),
     description: all(recipe.description).join('<br>'),
     genres: all(recipe.genres),
@@ -85,7 +88,11 @@ function entryOf(card: Card, recipe: HtmlRecipe, zone: string): Entry {
 const whenOf = (card: Card, { when, hidden }: HtmlRecipe) =>
   inlineText(
     when
-      .flatMap((spot) => valuesIn(card, spot, hidden))
+      .flatMap((spot) =>
+        typeof spot === 'object' && 'parts' in spot
+          ? spot.parts.flatMap((part) => valuesIn(card, part)).join(spot.separator)
+          : valuesIn(card, spot, hidden),
+      )
       .join(' ')
       .replaceAll('><', '> <'),
   );
@@ -97,6 +104,7 @@ const cardsOf = ($: CheerioAPI, recipe: HtmlRecipe): Card[] =>
 
 export const htmlReader = (recipe: HtmlRecipe): Reader => ({
   id: recipe.id,
+  request: recipe.request,
   read(page, context) {
     if (!page.isHtml || !page.$(recipe.marker).length) return null;
     const cards = cardsOf(page.$, recipe);

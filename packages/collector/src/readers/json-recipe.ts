@@ -27,6 +27,8 @@ export interface JsonRecipe extends Partial<Record<Field, string>> {
   request?: Reader['request'];
   /** Where the data is inside a page: by default, the whole response. */
   embedded?(page: Page): unknown;
+  /** Rearranges the data, where an item's facts are spread over several lists. */
+  reshape?(data: unknown): unknown;
   items: string;
   /** Where an item holds several showings: each becomes an item, with itself at `showing`. */
   showings?: string;
@@ -88,7 +90,7 @@ export const jsonReader = (recipe: JsonRecipe): Reader => ({
   request: recipe.request,
   read(page, context) {
     const data = page.json ?? recipe.embedded?.(page);
-    const items = itemsOf(data, recipe);
+    const items = itemsOf(recipe.reshape?.(data) ?? data, recipe);
     if (!valuesAt(items, recipe.marker).length && !valuesAt(data, recipe.emptyMarker).length)
       return null;
     const written = recipe.when

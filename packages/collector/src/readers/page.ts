@@ -39,7 +39,9 @@ export interface Reader {
   /** The platform's addresses, and the query parameters that a first request should have. */
   request?: {
     address: RegExp;
-    query(today: string): Record<string, string>;
+    query?(today: string): Record<string, string>;
+    /** What to append to the path, where each month has its own page. */
+    month?(today: string): string;
     headers?(url: URL): Record<string, string>;
   };
 }

@@ -30,7 +30,10 @@ export function firstRequest(
   const reader = READERS.find(
     ({ id, request }) => request && (id === readerId || request.address.test(url.href)),
   );
-  const query = reader?.request?.query(dateAt(context.now, context.timeZone)) ?? {};
+  const today = dateAt(context.now, context.timeZone);
+  const query = reader?.request?.query?.(today) ?? {};
+  if (reader?.request?.month && reader.request.address.test(url.href))
+    url.pathname = `${url.pathname.replace(/\/$/, '')}/${reader.request.month(today)}`;
   for (const [name, value] of Object.entries(query)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, value);
   }

@@ -4,6 +4,7 @@ import { jsonReader } from './json-recipe';
 import type { Reader } from './page';
 import { afiSilver } from './recipes/afi-silver';
 import { agile } from './recipes/agile';
+import { AREA_HTML_RECIPES, AREA_JSON_RECIPES } from './recipes/area-sites';
 import { blackCat } from './recipes/black-cat';
 import { capitalBop } from './recipes/capitalbop';
 import { carbonhouse } from './recipes/carbonhouse';
@@ -29,6 +30,7 @@ import { rss } from './rss';
 import { schemaOrg } from './schema-org/schema-org';
 
 const JSON_RECIPES = [
+  ...AREA_JSON_RECIPES,
   eventsCalendar,
   trumba,
   ticketmaster,
@@ -47,6 +49,7 @@ const JSON_RECIPES = [
 const HTML_RECIPES = [
   ...unionStage,
   ...imp,
+  ...AREA_HTML_RECIPES,
   blackCat,
   afiSilver,
   filmbot,

@@ -6,7 +6,7 @@ export const communico: JsonRecipe = {
     address: /\/eeventcaldata/,
     query: (date) => ({
       event_type: '0',
-      req: JSON.stringify({ private: false, date, days: 60, locations: [], ages: [], types: [] }),
+      req: JSON.stringify({ private: false, date, days: 30, locations: [], ages: [], types: [] }),
     }),
   },
   items: '',

@@ -2,7 +2,10 @@ import type { JsonRecipe } from '../json-recipe';
 
 export const eventsCalendar: JsonRecipe = {
   id: 'events-calendar',
-  request: { address: /\/tribe\/events\/v1\/events/, query: () => ({ per_page: '50' }) },
+  request: {
+    address: /\/tribe\/events\/v1\/events/,
+    query: (today) => ({ per_page: '50', start_date: today }),
+  },
   items: 'events',
   marker: 'all_day=true|all_day=false|utc_start_date',
   emptyMarker: 'total_pages=0',
@@ -16,7 +19,8 @@ export const eventsCalendar: JsonRecipe = {
   image: 'image.url',
   description: 'description|excerpt',
   price: 'cost',
-  genres: 'categories.name',
+  // Categories and tags both: a county's calendar may name the building only in a tag.
+  genres: '*.name',
   place: 'venue.venue',
   address: ['venue.address', 'venue.city', 'venue.state|venue.stateprovince|venue.province'],
   lat: 'venue.geo_lat',
