@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { Kysely } from 'kysely';
+import { type Dialect, Kysely } from 'kysely';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
@@ -13,15 +13,14 @@ export type Database = Kysely<Tables>;
 /** PostgreSQL's address, or SQLite's file. The file may be `:memory:`. */
 export type DatabaseLocation = { url: string } | { file: string };
 
+export const embeddedFileOf = (dataDir: string): string => join(dataDir, 'arts-events.db');
+
 export function locationOf(settings: Pick<Settings, 'databaseUrl' | 'dataDir'>): DatabaseLocation {
   const { databaseUrl, dataDir } = settings;
-  return databaseUrl ? { url: databaseUrl } : { file: join(dataDir, 'arts-events.db') };
+  return databaseUrl ? { url: databaseUrl } : { file: embeddedFileOf(dataDir) };
 }
 
-/** Connects, and brings the tables up to date. */
-export async function openDatabase(location: DatabaseLocation): Promise<Database> {
-  if ('file' in location) mkdirSync(dirname(location.file), { recursive: true, mode: 0o700 });
-  const dialect = 'url' in location ? postgresDialect(location.url) : sqliteDialect(location.file);
+async function connectAndMigrate(dialect: Dialect): Promise<Database> {
   const db = new Kysely<Tables>({ dialect });
   try {
     await migrate(db);
@@ -30,4 +29,15 @@ export async function openDatabase(location: DatabaseLocation): Promise<Database
     await db.destroy();
     throw error;
   }
+}
+
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(location: DatabaseLocation): Promise<Database> {
+  if ('file' in location) {
+    mkdirSync(dirname(location.file), { recursive: true, mode: 0o700 });
+    return connectAndMigrate(sqliteDialect(location.file));
+  }
+  const migrated = await connectAndMigrate(postgresDialect(location.url, { isPatient: true }));
+  await migrated.destroy();
+  return new Kysely<Tables>({ dialect: postgresDialect(location.url) });
 }

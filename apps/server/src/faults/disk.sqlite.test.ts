@@ -1,10 +1,11 @@
 import { copyFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { makeFolder } from '../collection/testing/town';
-import { titlesIn } from '../testing/harness';
+import { titlesIn, withShorthands } from '../testing/harness';
 import { COMMAND, runCommand } from '../testing/processes';
+import { startTestServer } from '../testing/test-server';
 import { deploy, expectNoneLost, makeEvents, savedLikes, startLiking } from './testing/deployment';
 
 /** To the process, a limit on the size of its files is a disk that fills. */
@@ -31,6 +32,22 @@ it('refuses writes on a full disk, goes on reading, and has lost none that it ac
   expect(await query(integrityOf)).toEqual([{ integrity_check: 'ok' }]);
 });
 
+it('writes again as soon as there is room, with no restart', async () => {
+  const events = makeEvents(200);
+  const server = withShorthands(
+    await startTestServer({ events, settings: { logLevel: 'silent' } }),
+  );
+  onTestFinished(server.close);
+  const { token } = await server.signIn();
+  await sql`pragma max_page_count = 1`.execute(server.db);
+  const liking = startLiking(server, [token], events);
+  expect(await liking.stopped).toEqual([503]);
+  expect(await savedLikes(server, [token])).toEqual(liking.acknowledged);
+
+  await sql`pragma max_page_count = 1000000`.execute(server.db);
+  expect(await startLiking(server, [token], events).stopped).toEqual(['finished']);
+});
+
 it('restores a backup made under load, with all that was acknowledged before it began', async () => {
   const events = makeEvents(2000);
   const { location, env, tokens, query, serve } = await deploy({ events });
@@ -43,8 +60,9 @@ it('restores a backup made under load, with all that was acknowledged before it 
   await server.stop('SIGKILL');
   expect(await liking.stopped).toEqual(tokens.map(() => 'dropped'));
   expect(liking.acknowledged.length).toBeGreaterThan(before.length);
+  expect((await runCommand(['backup', backup], env)).stderr).toContain('already exists');
 
-  for (const ending of ['', '-wal', '-shm']) rmSync(location.file + ending);
+  for (const ending of ['', '-wal', '-shm']) rmSync(location.file + ending, { force: true });
   copyFileSync(backup, location.file);
   const saved = await savedLikes(await serve(), tokens);
   expect(saved).toEqual(expect.arrayContaining(before));

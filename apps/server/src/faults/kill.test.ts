@@ -40,8 +40,8 @@ describe('after kill -9', () => {
     const catalog = { sources: [{ id: 'club', url: site.origin + FEED }] };
     const { env, tokens, query, serve } = await deploy({ catalog, peopleCount: 1 });
     const now = (hour) => `${day(0)}T${hour}:00:00-05:00`;
-    const collect = async (hour, fault) =>
-      (await runCommand(['collect', '--now', now(hour)], { ...env, ...fault })).code;
+    const collect = async (hour, fault, ...flags) =>
+      (await runCommand(['collect', '--now', now(hour), ...flags], { ...env, ...fault })).code;
     const rowsOf = (table) =>
       query((db) => db.selectFrom(table).select('record').orderBy('id').execute());
 
@@ -57,14 +57,15 @@ describe('after kill -9', () => {
 
     // This run first waits for the dead one's lease to lapse.
     expect(await collect(12, killAt('insert into "events"', 2))).toBe('SIGKILL');
-    const { length: partCount } = await rowsOf('events');
-    expect(partCount).toBeGreaterThan(events.length);
-    expect(partCount).toBeLessThan(shows.length);
+    const begun = await rowsOf('events');
+    expect(begun.length).toBeGreaterThan(events.length);
+    expect(begun.length).toBeLessThan(shows.length);
 
-    expect(await collect(13)).toBe(0);
+    // No source is due, but the publishing still is.
+    expect(await collect(13, {}, '--due')).toBe(0);
     const finished = await rowsOf('events');
     expect(finished).toHaveLength(shows.length);
-    expect(finished).toEqual(expect.arrayContaining(events));
+    expect(finished).toEqual(expect.arrayContaining([...events, ...begun]));
     expect(await savedLikes(server, tokens)).toEqual(liking.acknowledged);
   });
 

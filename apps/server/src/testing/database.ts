@@ -8,10 +8,15 @@ import { openDatabase } from '../db/database';
 /** A PostgreSQL server on which tests may create and drop databases. */
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL || undefined;
 
-export async function administer(statement) {
-  const client = new pg.Client({ connectionString: TEST_DATABASE_URL });
+export async function administer(statement, connectionString = TEST_DATABASE_URL) {
+  const client = new pg.Client({ connectionString });
   await client.connect();
   await client.query(statement).finally(() => client.end());
+}
+
+export async function withDatabase(location, work) {
+  const db = await openDatabase(location);
+  return work(db).finally(() => db.destroy());
 }
 
 /** An empty place for a database that several connections can share. */

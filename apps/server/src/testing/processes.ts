@@ -18,7 +18,7 @@ const cleanEnv = () =>
 export const envFor = ({ url, file }) =>
   url ? { DATABASE_URL: url } : { ARTS_DATA_DIR: dirname(file) };
 
-/** `output` grows as it runs, and `ended` answers `{ code, stdout, stderr }`. */
+/** `ended` and `stop` answer `{ code, stdout, stderr }`. */
 export function startCommand(args, env = {}, { command = COMMAND, cwd } = {}) {
   const [program, ...rest] = [...command, ...args];
   const child = spawn(program, rest, { cwd, env: { ...cleanEnv(), ...env } });
@@ -45,7 +45,7 @@ export function startCommand(args, env = {}, { command = COMMAND, cwd } = {}) {
   }
 
   onTestFinished(() => stop('SIGKILL'));
-  return { output, ended, isRunning, stop, printed };
+  return { ended, stop, printed };
 }
 
 export const runCommand = (...how) => startCommand(...how).ended;

@@ -2,8 +2,7 @@ import { writeCatalog } from '@arts-events/collector/catalog/testing/write-catal
 import { makeEvent } from '@arts-events/domain/testing/factories';
 import { expect, onTestFinished, vi } from 'vitest';
 import { makeFolder } from '../../collection/testing/town';
-import { openDatabase } from '../../db/database';
-import { createTestLocation } from '../../testing/database';
+import { createTestLocation, withDatabase } from '../../testing/database';
 import { withShorthands } from '../../testing/harness';
 import { envFor, PATIENTLY, startServing } from '../../testing/processes';
 import { startTestServer, TEST_NOW } from '../../testing/test-server';
@@ -25,11 +24,7 @@ export async function deploy({ events = [], peopleCount = 4, catalog } = {}) {
   const { location, remove } = await createTestLocation();
   onTestFinished(remove);
   const env = { ...envFor(location), ARTS_CATALOG: writeCatalog(makeFolder(), catalog) };
-
-  async function query(work) {
-    const db = await openDatabase(location);
-    return work(db).finally(() => db.destroy());
-  }
+  const query = (work) => withDatabase(location, work);
 
   const tokens = await query(async (db) => {
     const server = await startTestServer({ db, events });
