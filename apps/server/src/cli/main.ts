@@ -1,10 +1,11 @@
 import { Command } from 'commander';
+import manifest from '../../../../package.json';
 import { isOutage } from '../db/outage';
 import { codeOf } from '../errors';
 
-const program = new Command('arts-events').description(
-  'Collects arts events and serves them to the app',
-);
+const program = new Command('arts-events')
+  .version(manifest.version)
+  .description('Collects arts events and serves them to the app');
 
 /** Loaded on demand, so that a serving process does not carry the collector's libraries. */
 const COMMANDS: Record<string, () => Promise<Command>> = {
@@ -15,6 +16,7 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   sources: async () => (await import('./sources')).sourcesCommand,
   worker: async () => (await import('./worker')).workerCommand,
   backup: async () => (await import('./backup')).backupCommand,
+  'move-to-postgres': async () => (await import('./move-to-postgres')).moveToPostgresCommand,
   'reset-link': async () => (await import('./reset-link')).resetLinkCommand,
 };
 

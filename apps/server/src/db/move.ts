@@ -8,8 +8,6 @@ import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
 import type { Tables } from './schema';
 
-type Row = Record<string, unknown>;
-
 /** Its one row comes with the tables, so it does not make a database non-empty. */
 const SEEDED_TABLE = 'publication';
 
@@ -59,31 +57,30 @@ async function assertEmpty(target: Database): Promise<void> {
   }
 }
 
-/** PostgreSQL's text cannot hold U+0000, which SQLite's can. */
-const storable = (value: unknown) =>
-  typeof value === 'string' ? value.replaceAll('\0', '\uFFFD') : value;
-
 async function copyTable(source: Sqlite.Database, target: Database, table: string) {
-  const select = source.prepare<[], Row>(`select * from "${table}"`);
+  const rowIds = source.prepare(`select rowid from "${table}" order by rowid`).pluck().all();
+  const select = source.prepare<unknown[], unknown[]>(
+    `select * from "${table}" where rowid between ? and ?`,
+  );
   const columns = sql.join(select.columns().map(({ name }) => sql.id(name)));
-  let rowCount = 0;
-  for (const batch of inBatches(select.iterate())) {
-    const rows = batch.map((row) => sql`(${sql.join(Object.values(row).map(storable))})`);
-    await sql`insert into ${sql.id(table)} (${columns}) values ${sql.join(rows)}`.execute(target);
-    rowCount += batch.length;
+  for (const batch of inBatches(rowIds)) {
+    const rows = select.raw().all(batch[0], batch.at(-1));
+    const values = sql.join(rows.map((row) => sql`(${sql.join(row)})`));
+    await sql`insert into ${sql.id(table)} (${columns}) values ${values}`.execute(target);
   }
-  return rowCount;
+  return rowIds.length;
 }
 
 async function copyAll(source: Sqlite.Database, transaction: Database) {
   const tables = tablesInOrder(source);
-  await sql`lock table ${sql.join(tables.map((name) => sql.id(name)))}`.execute(transaction);
+  const tableList = sql.join(tables.map((name) => sql.id(name)));
+  await sql`lock table ${tableList}`.execute(transaction);
   await assertEmpty(transaction);
   await transaction.deleteFrom(SEEDED_TABLE).execute();
   const rowCounts = new Map<string, number>();
   for (const table of tables) rowCounts.set(table, await copyTable(source, transaction, table));
   // Until it has statistics, the planner takes every table to be small.
-  await sql`analyze ${sql.join(tables.map((name) => sql.id(name)))}`.execute(transaction);
+  await sql`analyze ${tableList}`.execute(transaction);
   return rowCounts;
 }
 
@@ -96,7 +93,7 @@ export async function moveToPostgres(file: string, url: string): Promise<Map<str
   // Both sides must be at the same migration.
   await (await openDatabase({ file })).destroy();
   const source = openAlone(file);
-  const target = new Kysely<Tables>({ dialect: postgresDialect(url) });
+  const target = new Kysely<Tables>({ dialect: postgresDialect(url, { isPatient: true }) });
   try {
     // Asked first too, so that someone else's database does not gain our tables.
     await assertEmpty(target);
