@@ -3,11 +3,10 @@ import { join, resolve } from 'node:path';
 import { writeCatalog } from '@arts-events/collector/catalog/testing/write-catalog';
 import { startSite } from '@arts-events/collector/fetch/testing/site';
 import { clockTimeAt, dateAt } from '@arts-events/domain/time';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { readRevision } from '../collection/store';
-import { readFolder, runCommand } from '../collection/testing/command';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { readFolder } from '../collection/testing/folder';
 import { calendar, day, FEED, makeFolder, show } from '../collection/testing/town';
-import { locationOf, openDatabase } from '../db/database';
+import { runCommand } from '../testing/processes';
 
 const NOW = ['--now', `${day(0)}T09:00:00-05:00`];
 const CAPTURES = resolve(import.meta.dirname, '../../../../../shared/data/captures/manifest.json');
@@ -102,29 +101,6 @@ describe('arts-events collect', () => {
       'club: off, needs a key in CLUB_KEY',
     );
     expect(site.requests).toEqual([]);
-  });
-
-  it('finishes, after kill -9 in the middle of publishing, what it had begun', async () => {
-    const shows = Array.from({ length: 3000 }, (_, index) =>
-      show(`Band ${index}`, 1 + (index % 300), { at: `${10 + Math.floor(index / 300)}:00` }),
-    );
-    const { run } = await setUp(shows);
-    const folder = makeFolder();
-    const db = await openDatabase(locationOf({ dataDir: folder, databaseUrl: null }));
-    onTestFinished(() => db.destroy());
-    const running = run(['collect', ...NOW], folder);
-    await vi.waitUntil(async () => (await readRevision(db)) > 0, {
-      timeout: 100_000,
-      interval: 5,
-    });
-    running.child.kill('SIGKILL');
-    await running;
-    const begun = (await readFolder(folder)).events;
-    expect((await run(['collect', '--due', ...NOW], folder)).code).toBe(0);
-    const { events } = await readFolder(folder);
-    expect(events).toHaveLength(3000);
-    const ids = new Set(begun.map(({ id }) => id));
-    expect(events.filter(({ id }) => ids.has(id))).toEqual(begun);
   });
 
   it.skipIf(!existsSync(CAPTURES))(

@@ -4,7 +4,7 @@ import { lastDateOf } from '@arts-events/domain/schedule';
 import { dateAt, datesFrom } from '@arts-events/domain/time';
 import { expect, it } from 'vitest';
 import { regionsOfVenues } from '../collection/coverage';
-import { readFolder } from '../collection/testing/command';
+import { readFolder } from '../collection/testing/folder';
 import { makeFolder } from '../collection/testing/town';
 import { readSettings } from '../settings';
 import { collectSamples, demoSettings } from './demo';
