@@ -45,7 +45,9 @@ export interface ConfigResponse {
 }
 
 /** A guest's entries have no score, band or reason. */
-export interface FeedResponseEntry extends Pick<FeedEntry, 'times'> {
+export interface FeedResponseEntry {
+  /** That day's starts. Left out where they are just the event's `startsAt`. */
+  times?: Instant[];
   score?: number;
   band?: Band;
   reason?: string;

@@ -38,16 +38,22 @@ function offsetMs(ms: number, zone: string): number {
   return offset === offsetAtDayStart(day + 1, zone) ? offset : lookUpOffsetMs(ms, zone);
 }
 
-function wallClock(moment: Moment, zone: string): string {
+function wallClockMs(moment: Moment, zone: string): number {
   const ms = msOf(moment);
-  return new Date(ms + offsetMs(ms, zone)).toISOString();
+  return ms + offsetMs(ms, zone);
 }
 
-export const dateAt = (moment: Moment, zone = REGION_ZONE): CalendarDate =>
-  wallClock(moment, zone).slice(0, 10);
+const datesByDay = new Map<number, CalendarDate>();
+
+export function dateAt(moment: Moment, zone = REGION_ZONE): CalendarDate {
+  const day = Math.floor(wallClockMs(moment, zone) / DAY_MS);
+  let date = datesByDay.get(day);
+  if (!date) datesByDay.set(day, (date = instantOf(day * DAY_MS).slice(0, 10)));
+  return date;
+}
 
 export const clockTimeAt = (moment: Moment, zone = REGION_ZONE): ClockTime =>
-  wallClock(moment, zone).slice(11, 16);
+  instantOf(wallClockMs(moment, zone)).slice(11, 16);
 
 /**
  * The instant at which a zone's clocks show this date and time. As in RFC 5545, a repeated time is

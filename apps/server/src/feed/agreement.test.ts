@@ -99,7 +99,7 @@ const outline = (days) =>
       entries.map((entry) => [
         entry.eventId ?? entry.event.id,
         entry.score ?? entry.match.score,
-        entry.times,
+        entry.times ?? [entry.event.startsAt],
       ]),
     ),
   ]);

@@ -38,7 +38,7 @@ describe('a guest’s feed', () => {
     expect(today).toBe('2027-01-06');
     const friday = days.find(({ date }) => date === '2027-01-08');
     expect(friday.events.map(({ event }) => event.title)).toEqual(['Éarly “Set” 🎷', 'Late Set']);
-    expect(friday.events[0]).toEqual({ event: expect.any(Object), times: [at(8, 20)] });
+    expect(friday.events[0]).toEqual({ event: expect.objectContaining({ startsAt: at(8, 20) }) });
   });
 
   it('gives whole summaries, and an exhibition once, under Running now on each of its days', async () => {

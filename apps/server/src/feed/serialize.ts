@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { FeedEntry } from '@arts-events/domain/feed/arrange';
 import { feedEventOf } from '@arts-events/domain/feed/response';
 import { bandOf } from '@arts-events/domain/ranking/score';
@@ -22,15 +23,21 @@ const openings = new WeakMap<Instant[], string>();
 function openingOf({ event, times }: FeedEntry): string {
   let opening = openings.get(times);
   if (opening === undefined) {
-    const subject = event.isLongRunning ? { eventId: event.id } : { event: feedEventOf(event) };
-    openings.set(times, (opening = openedJson({ ...subject, times })));
+    const fields = event.isLongRunning
+      ? { eventId: event.id, times }
+      : {
+          event: feedEventOf(event),
+          times: isDeepStrictEqual(times, [event.startsAt]) ? undefined : times,
+        };
+    openings.set(times, (opening = openedJson(fields)));
   }
   return opening;
 }
 
-const SCORE_FIELDS = Array.from(
+const scoreFields = (score: number) => openedJson({ score, band: bandOf(score) }).slice(1);
+const SCORE_CLOSINGS = Array.from(
   { length: 101 },
-  (_, points) => `,${openedJson({ score: points / 100, band: bandOf(points / 100) }).slice(1)}`,
+  (_, points) => `,${scoreFields(points / 100)}},`,
 );
 
 const reasonFields = new LRUCache<string, string>({
@@ -40,14 +47,12 @@ const reasonFields = new LRUCache<string, string>({
 
 function writeEntries(parts: string[], entries: FeedEntry[], reasonOf: ReasonOf): void {
   for (const entry of entries) {
+    const { match } = entry;
+    const reason = match && bandOf(match.score) === 'top' ? reasonOf(entry.event) : null;
     parts.push(openingOf(entry));
-    if (entry.match) {
-      const { score } = entry.match;
-      const reason = bandOf(score) === 'top' ? reasonOf(entry.event) : null;
-      parts.push(SCORE_FIELDS[Math.round(100 * score)] ?? '');
-      if (reason) parts.push(reasonFields.memo(reason));
-    }
-    parts.push(entry === entries.at(-1) ? '}' : '},');
+    if (reason) parts.push(reasonFields.memo(reason));
+    const closing = (match && SCORE_CLOSINGS[Math.round(100 * match.score)]) ?? '},';
+    parts.push(entry === entries.at(-1) ? closing.slice(0, -1) : closing);
   }
 }
 

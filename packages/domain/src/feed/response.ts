@@ -6,6 +6,7 @@ const usualFields = (startsAt: Instant) =>
     imageUrl: null,
     performers: [],
     priceText: null,
+    isFree: false,
     isSoldOut: false,
     status: 'active',
     seriesKey: null,
