@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Source } from '@arts-events/collector/catalog/catalog';
-import type { Network } from '@arts-events/collector/fetch/network';
+import { type Network, siteOf } from '@arts-events/collector/fetch/network';
+import { groupBy } from '@arts-events/collector/group-by';
 import { createPreparer } from '@arts-events/collector/merge/prepare';
 import {
   type Checked,
@@ -16,7 +17,9 @@ import { describeCheck } from './progress';
 import { Publisher } from './publish';
 import { readSummaries, type SourceSummary, updateSource } from './sources';
 
-const SOURCES_AT_ONCE = 32;
+const SITES_AT_ONCE = 32;
+/** Their requests still take turns. */
+const SOURCES_AT_A_SITE = 8;
 /** Short, since a run that follows a crash waits this long for the dead process's sources. */
 const LEASE_MS = 20_000;
 const LEASE_POLL_MS = 250;
@@ -63,18 +66,12 @@ async function checkIfStillWanted(source: Source, run: Run): Promise<Checked | n
   return updateSource(db, source.id, (stored) => checkSource(source, stored, run.collector));
 }
 
-/** Waits out another worker's lease, and then finds the source checked, unless that worker died. */
-async function checkOnce(source: Source, run: Run): Promise<Checked | null> {
-  for (;;) {
-    const checked = await withLease(
-      run.context,
-      `source:${source.id}`,
-      () => checkIfStillWanted(source, run),
-      LEASE_MS,
-    );
-    if (checked !== undefined) return checked;
-    await sleep(LEASE_POLL_MS);
-  }
+/**
+ * One worker at a time visits a site. This waits out another's lease, and its work then finds the
+ * sources checked, unless that worker died.
+ */
+async function visitSite(context: CollectionContext, site: string, work: () => Promise<unknown[]>) {
+  while (!(await withLease(context, `site:${site}`, work, LEASE_MS))) await sleep(LEASE_POLL_MS);
 }
 
 /** Publishes now and then until `work` ends, and once more after it. */
@@ -104,8 +101,8 @@ export async function collect(
 
   const checks: CollectResult['checks'] = new Map();
   let doneCount = 0;
-  const tasks = sources.map((source) => async () => {
-    const checked = await checkOnce(source, run);
+  async function check(source: Source): Promise<void> {
+    const checked = await checkIfStillWanted(source, run);
     doneCount += 1;
     if (!checked) return;
     const {
@@ -115,8 +112,17 @@ export async function collect(
     checks.set(source.id, { parsedPageCount, entryDigest, health });
     for (const line of describeCheck(`[${doneCount}/${sources.length}] ${source.id}`, checked))
       report(line);
-  });
-  const queue = new PQueue({ concurrency: SOURCES_AT_ONCE });
+  }
+  const tasks = [...groupBy(sources, ({ url }) => siteOf(url))].map(
+    ([site, ofSite]) =>
+      () =>
+        visitSite(context, site, () =>
+          new PQueue({ concurrency: SOURCES_AT_A_SITE }).addAll(
+            ofSite.map((source) => () => check(source)),
+          ),
+        ),
+  );
+  const queue = new PQueue({ concurrency: SITES_AT_ONCE });
   try {
     await publishDuring(queue.addAll(tasks), publisher, isRefresh);
   } finally {

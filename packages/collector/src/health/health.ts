@@ -8,7 +8,7 @@ import { BlockedError } from '../readers/reader';
 const CHECK_INTERVAL_MS = 6 * HOUR_MS;
 const FIRST_RETRY_MS = 15 * MINUTE_MS;
 /** Fewer listings than this make no pattern. */
-const PATTERN_SIZE = 5;
+export const PATTERN_SIZE = 5;
 const MAX_PROBLEMS = 20;
 
 export const FLAG_MEANINGS = {

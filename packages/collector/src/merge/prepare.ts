@@ -4,6 +4,7 @@ import { classify } from '../classify/classify';
 import type { Listing } from '../listing';
 import { cleanListing } from '../normalize/clean';
 import { createPlacer } from '../place/place';
+import { createLocator } from './whereabouts';
 
 /** A listing that is cleaned, placed and classified. */
 export interface Prepared {
@@ -19,12 +20,13 @@ export interface Prepared {
 export type Preparer = (listing: Listing, source: Source) => Prepared | null;
 
 export function createPreparer(catalog: Pick<Catalog, 'venues'>): Preparer {
-  const place = createPlacer(catalog);
+  const locate = createLocator(catalog.venues, createPlacer(catalog));
   return (published, source) => {
-    const listing = cleanListing(published);
-    const isSkipped = [published, listing].some(({ title }) => source.skipTitles?.test(title));
-    const venue = listing.title && !isSkipped ? place(listing, source) : null;
-    if (!venue) return null;
+    const cleaned = cleanListing(published);
+    if ([published, cleaned].some(({ title }) => source.skipTitles?.test(title))) return null;
+    const { title, venue } = locate(published, cleaned, source);
+    if (!title || !venue) return null;
+    const listing = { ...cleaned, title };
     const genres = [...(source.genres ?? []), ...(listing.genres ?? [])];
     const { category, ...found } = classify({ ...listing, genres }, venue, {
       isMixed: source.isMixed,

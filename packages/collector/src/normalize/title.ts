@@ -18,7 +18,7 @@ const NEWS = [
   String.raw`new (?:date|time|venue)|(?:date|time|venue) change|(?:2nd|second|3rd|third) (?:show|night|date) added|just (?:added|announced)|on sale now`,
 ].join('|');
 const NOTICE = `(?:${NEWS}|${SOLD_OUT}|${OFF})`;
-const MARK = String.raw`(?:[:|!*~–—]|\/\/|\s-|-\s)`;
+const MARK = String.raw`(?:(?<!\d):|:(?!\d)|[|!*~–—]|\/\/|\s-|-\s)`;
 
 /** A notice is set off by brackets or punctuation; "Cancelled Plans" is a name. */
 const SET_OFF_NOTICES = [

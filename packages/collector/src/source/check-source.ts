@@ -73,6 +73,8 @@ async function absorb(
     today,
     answeredOn: dateAt(pages[0]?.fetchedAt ?? clock()),
     isComplete: cutShort === null,
+    isSameFeed,
+    earlierCount: state?.pages.flatMap((page) => page.listingIds).length ?? 0,
     newsAt: isSameFeed && wasSound(state.health) ? instantOf(clock()) : null,
   });
 
@@ -96,6 +98,7 @@ async function absorb(
     ],
     retryAt: (cutShort instanceof FetchError ? cutShort.retryAt : null) ?? details.retryAt,
   });
+  const isBelieved = !hasDropped && found.size > 0;
   const isListed = source.evidence !== 'discovered' && feed.url === source.url;
   return {
     tracked,
@@ -103,7 +106,7 @@ async function absorb(
     state: {
       entryDigest: entryDigestOf(source),
       discovered: isListed ? null : feed,
-      lastRead,
+      lastRead: isBelieved ? lastRead : (state?.lastRead ?? lastRead),
       health,
       pages: pages.map(({ memory, listings }) => ({
         ...memory,

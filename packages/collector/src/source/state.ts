@@ -27,7 +27,7 @@ export interface SourceState {
   entryDigest: string;
   /** The feed that discovery found. */
   discovered: Feed | null;
-  /** The feed that was last read, and the reader that read it. */
+  /** The feed and reader of the last answer that was believed: not an empty one, or a sharp drop. */
   lastRead: Feed | null;
   pages: PageMemory[];
   health: Health;

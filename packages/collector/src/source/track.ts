@@ -1,19 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { CalendarDate, Instant } from '@arts-events/domain/records';
+import type { Instant } from '@arts-events/domain/records';
 import { addDays } from '@arts-events/domain/time';
 import { takeId } from '../digest';
-import { isSharpDrop } from '../health/health';
 import type { Listing } from '../listing';
+import { type Answer, hasDropped, markAbsent } from './absence';
 import { recognize } from './recognize';
 import { endsBefore, PAST_LISTING_DAYS, type TrackedListing } from './tracked';
 
-export interface Check {
-  listings: Listing[];
-  today: CalendarDate;
-  /** The day on which the source answered. In a replay it is the capture's. */
-  answeredOn: CalendarDate;
-  /** Were all of its pages read? */
-  isComplete: boolean;
+export interface Check extends Answer {
+  /** How many listings the source's last answer had. */
+  earlierCount: number;
   /** Null if new listings are not news, as on a first import. */
   newsAt: Instant | null;
 }
@@ -39,20 +35,6 @@ function revise(before: TrackedListing, read: Listing): TrackedListing {
 
 const storedForm = (listing: Listing): unknown => JSON.parse(JSON.stringify(listing));
 
-/** A feed that is cut off loses its far end: the latest dates, or the nearest if it runs backward. */
-function coverageOf(listings: Listing[]): (listing: Listing) => boolean {
-  const starts = listings.map(({ startsAt }) => +startsAt);
-  const sorted = starts.toSorted((a, b) => a - b);
-  const [first = Infinity, last = -Infinity] = [sorted[0], sorted.at(-1)];
-  const runsBackward = first < last && isDeepStrictEqual(starts, sorted.toReversed());
-  return ({ startsAt }) => +startsAt < last && (!runsBackward || +startsAt > first);
-}
-
-function miss(tracked: TrackedListing, day: CalendarDate): TrackedListing {
-  if (!tracked.missedOn) return { ...tracked, missedOn: day };
-  return tracked.missedOn < day ? { ...tracked, isGone: true } : tracked;
-}
-
 /** Brings a source's tracked listings up to date with what one check read. */
 export function track(previous: TrackedListing[], check: Check): Tracking {
   const { today, listings } = check;
@@ -62,12 +44,9 @@ export function track(previous: TrackedListing[], check: Check): Tracking {
   const pairs = recognize(recent, kept, today);
 
   const recognized = new Set(pairs.values());
-  const isExpected = (one: TrackedListing) => !one.isGone && !endsBefore(one.listing, today);
-  // Today's showings leave a feed as they pass, which is no drop.
-  const expected = kept.filter((one) => !one.isGone && !endsBefore(one.listing, addDays(today, 1)));
-  const missingCount = expected.filter((one) => !recognized.has(one)).length;
-  const hasDropped = check.isComplete && isSharpDrop(missingCount, expected.length);
-  const newsAt = hasDropped ? undefined : (check.newsAt ?? undefined);
+  const absent = kept.filter((one) => !recognized.has(one));
+  const isDrop = hasDropped([...recognized], absent, check);
+  const newsAt = isDrop ? undefined : (check.newsAt ?? undefined);
 
   const ids = new Set(previous.map(({ id }) => id));
   const found = new Map<Listing, TrackedListing>();
@@ -80,12 +59,7 @@ export function track(previous: TrackedListing[], check: Check): Tracking {
     }
   }
 
-  const isCovered = coverageOf(listings);
-  const countsMisses = check.isComplete && !hasDropped;
-  const absent = kept
-    .filter((one) => !recognized.has(one))
-    .map((one) =>
-      countsMisses && isExpected(one) && isCovered(one.listing) ? miss(one, check.answeredOn) : one,
-    );
-  return { tracked: [...found.values(), ...absent], found, hasDropped };
+  const sizes = { count: found.size, earlierCount: check.earlierCount };
+  const tracked = [...found.values(), ...markAbsent(absent, check, { ...sizes, isDrop })];
+  return { tracked, found, hasDropped: isDrop };
 }

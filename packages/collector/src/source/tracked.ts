@@ -6,6 +6,12 @@ import type { Listing } from '../listing';
 /** A past listing is kept this long, so that a run stays one run as its showings go by. */
 export const PAST_LISTING_DAYS = 14;
 
+export interface Absence {
+  since: CalendarDate;
+  /** How many listings the answer before that day had. */
+  earlierCount: number;
+}
+
 /** A listing as it is followed from one check of its source to the next. */
 export interface TrackedListing {
   /** Ours, and unique within the source. It outlasts edits and changes of the source's own id. */
@@ -17,6 +23,8 @@ export interface TrackedListing {
   isDetailCurrent?: boolean;
   /** When it appeared, if its source was in good health both before and then. */
   newsAt?: Instant;
+  /** Set while whole answers lack it, whether or not they count as misses. */
+  absence?: Absence;
   /** The first day on which a healthy check did not find it. */
   missedOn?: CalendarDate;
   /** It was missed again on a later day. */
