@@ -1,445 +1,6 @@
 # Where listings come from. The format is in docs/catalog.md.
 
-- id: union-stage
-  url: https://www.unionstagepresents.com/union-stage/shows
-  venue: union-stage
-  evidence: replayed
-  basis: github.com/bartlettjude/usp-store, github.com/ibcoleman/districtlive-server
-
-- id: howard-theatre
-  url: https://www.unionstagepresents.com/the-howard/shows
-  venue: howard-theatre
-  evidence: replayed
-  basis: github.com/bartlettjude/usp-store, github.com/gsooter/greenroom
-
-- id: pearl-street-warehouse
-  url: https://www.unionstagepresents.com/pearl-street/shows
-  venue: pearl-street-warehouse
-  evidence: replayed
-  basis: github.com/bartlettjude/usp-store
-
-- id: jammin-java
-  url: https://www.unionstagepresents.com/jammin-java/shows
-  venue: jammin-java
-  evidence: replayed
-  basis: github.com/bartlettjude/usp-store
-
-- id: miracle-theatre
-  url: https://www.unionstagepresents.com/miracle-theatre/shows
-  venue: miracle-theatre
-  evidence: replayed
-  basis: github.com/bartlettjude/usp-store
-
-- id: capital-turnaround
-  url: https://www.unionstagepresents.com/capital-turnaround/shows
-  venue: capital-turnaround
-  evidence: replayed
-  basis: github.com/bartlettjude/usp-store
-
-- id: nationals-park
-  url: https://www.unionstagepresents.com/nationals-park/shows
-  venue: nationals-park
-  evidence: replayed
-  basis: github.com/bartlettjude/usp-store
-
-- id: 930-club
-  url: https://www.930.com/
-  venue: 930-club
-  evidence: replayed
-  basis: github.com/Jmetcalf26/jmetcalf26.github.io, github.com/dllpoliticalintegrity/dc-events-digest
-
-- id: anthem
-  url: https://www.theanthemdc.com/calendar/
-  venue: anthem
-  evidence: replayed
-  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/dan2bit/live-shows
-
-- id: lincoln-theatre
-  url: https://www.thelincolndc.com/
-  venue: lincoln-theatre
-  evidence: replayed
-  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/gsooter/greenroom
-
-- id: atlantis
-  url: https://theatlantis.com/
-  venue: atlantis
-  evidence: replayed
-  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/gsooter/greenroom
-
-- id: black-cat
-  url: https://www.blackcatdc.com/schedule.html
-  venue: black-cat
-  evidence: replayed
-  basis: github.com/Jmetcalf26/jmetcalf26.github.io, github.com/gsooter/greenroom
-
-- id: dc9
-  url: https://dc9.club/api/plot/v1/listings?currentpage=1&notLoaded=false&listingsPerPage=100&_locale=user
-  venue: dc9
-  evidence: replayed
-  basis: github.com/Jmetcalf26/jmetcalf26.github.io, github.com/gsooter/greenroom
-
-- id: afi-silver-theatre-and-cultural-center
-  url: https://silver.afi.com/calendar/
-  venue: afi-silver-theatre-and-cultural-center
-  evidence: replayed
-  basis: github.com/defrank1/dc-film
-
-- id: suns-cinema
-  url: https://sunscinema.com/
-  venue: suns-cinema
-  evidence: replayed
-  basis: github.com/defrank1/dc-film
-
-- id: hirshhorn-museum-and-sculpture-garden
-  url: https://hirshhorn.si.edu/wp-json/tribe/events/v1/events
-  venue: hirshhorn-museum-and-sculpture-garden
-  evidence: documented
-  basis: github.com/thomasruntaochen-ops/art_activity_collections, github.com/abuelocarl/tmc-cultural-calendar
-
-- id: national-museum-of-asian-art
-  url: https://asia.si.edu/whats-on/events/search/
-  venue: national-museum-of-asian-art
-  evidence: documented
-  basis: github.com/abuelocarl/tmc-cultural-calendar, github.com/thomasruntaochen-ops/art_activity_collections
-
-- id: national-museum-of-the-american-indian
-  url: https://www.trumba.com/calendars/american-indian-museum.json
-  venue: national-museum-of-the-american-indian
-  evidence: documented
-  basis: github.com/abuelocarl/tmc-cultural-calendar
-
-- id: national-postal-museum
-  url: https://www.trumba.com/calendars/published-calendars-npm.json
-  venue: national-postal-museum
-  evidence: documented
-  basis: github.com/abuelocarl/tmc-cultural-calendar
-
-- id: phillips-collection
-  url: https://www.phillipscollection.org/events
-  venue: phillips-collection
-  evidence: documented
-  basis: github.com/abuelocarl/tmc-cultural-calendar, github.com/emanstof-png/event-feed
-
-- id: national-building-museum
-  url: https://nbm.org/events/
-  venue: national-building-museum
-  evidence: documented
-  basis: github.com/abuelocarl/tmc-cultural-calendar, github.com/ozayn/planner
-
-- id: international-spy-museum
-  url: https://www.spymuseum.org/calendar/
-  venue: international-spy-museum
-  evidence: documented
-  basis: github.com/abuelocarl/tmc-cultural-calendar
-
-- id: museum-of-contemporary-art-arlington
-  url: https://mocaarlington.org/events/
-  venue: museum-of-contemporary-art-arlington
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed, github.com/thomasruntaochen-ops/art_activity_collections
-
-- id: library-of-congress
-  url: https://www.loc.gov/events/?fo=json
-  venue: library-of-congress
-  evidence: documented
-  basis: github.com/defrank1/dc-film
-
-- id: berhta
-  url: https://dice.fm/venue/berhta-8emn5
-  venue: berhta
-  evidence: documented
-  basis: github.com/gsooter/greenroom
-
-- id: comet-ping-pong
-  url: https://calendar.rediscoverfirebooking.com/cpp-shows-preview
-  venue: comet-ping-pong
-  evidence: documented
-  basis: github.com/gsooter/greenroom
-
-- id: pie-shop
-  url: https://www.pieshopdc.com/shows
-  venue: pie-shop
-  evidence: documented
-  basis: github.com/gsooter/greenroom, github.com/Jmetcalf26/jmetcalf26.github.io
-
-- id: flash
-  url: https://www.flashdc.com/schedule
-  venue: flash
-  evidence: documented
-  basis: github.com/judell/community-calendar
-
-- id: bossa-bistro-lounge
-  url: https://bossadc.com/events/
-  venue: bossa-bistro-lounge
-  evidence: documented
-  basis: github.com/judell/community-calendar
-
-- id: madams-organ
-  url: https://madamsorgan.com/events/feed/
-  venue: madams-organ
-  evidence: documented
-  basis: github.com/judell/community-calendar
-
-- id: culture-dc
-  url: https://www.culturedc.com/events
-  venue: culture-dc
-  evidence: documented
-  basis: github.com/ozayn/planner, github.com/dan2bit/live-shows
-
-- id: dc-improv
-  url: https://dcimprov-com.seatengine.com/calendar
-  venue: dc-improv
-  evidence: documented
-  basis: github.com/gioe/laughtrack, github.com/ajn123/touchGrassDCSST
-
-- id: comedy-loft-of-dc
-  url: https://www.dccomedyloft.com/events
-  venue: comedy-loft-of-dc
-  evidence: documented
-  basis: github.com/gioe/laughtrack, github.com/ajn123/touchGrassDCSST
-
-- id: arlington-cinema-and-drafthouse
-  url: https://www.arlingtondrafthouse.com/events
-  venue: arlington-cinema-and-drafthouse
-  evidence: documented
-  basis: github.com/gioe/laughtrack, github.com/foreignerbr92/nova-things-to-do
-
-- id: washington-improv-theater
-  url: https://www.eventbrite.com/o/washington-improv-theater-36989898383
-  venue: washington-improv-theater
-  evidence: documented
-  basis: github.com/ozayn/planner
-
-- id: clarice-smith-performing-arts-center
-  url: https://theclarice.umd.edu/events/calendar
-  venue: clarice-smith-performing-arts-center
-  evidence: documented
-
-- id: joes-movement-emporium
-  url: https://www.joesmovement.org/listofevents
-  venue: joes-movement-emporium
-  evidence: documented
-  basis: github.com/davidanderson3/live-events
-
-- id: writers-center
-  url: https://writer.org/wp-json/tribe/events/v1/events
-  venue: writers-center
-  evidence: documented
-  basis: github.com/taraprakash06/Literary-Events-Calendar, github.com/emanstof-png/event-feed
-
-- id: peoples-book
-  url: https://peoplesbooktakoma.com/wp-json/tribe/events/v1/events
-  venue: peoples-book
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed
-
-- id: kramers
-  url: https://www.eventbrite.com/o/kramers-12998924955
-  venue: kramers
-  evidence: documented
-  basis: github.com/ozayn/planner, github.com/emanstof-png/event-feed
-
-- id: la-maison-francaise
-  url: https://media.franceintheus.org/events/?ical=1
-  venue: la-maison-francaise
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed
-
-- id: austrian-cultural-forum-washington
-  url: https://www.acfdc.org/events
-  venue: austrian-cultural-forum-washington
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed, github.com/ozayn/planner
-
-- id: goethe-institut-washington
-  url: https://www.goethe.de/ins/us/en/rss/was/ver.rss
-  venue: goethe-institut-washington
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed
-
-- id: spain-arts-and-culture
-  url: https://www.spainculture.us/city/washington-dc/feed/
-  venue: spain-arts-and-culture
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed
-
-- id: italian-cultural-institute-of-washington
-  url: https://iicwashington.esteri.it/en/eventi/
-  venue: italian-cultural-institute-of-washington
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed, github.com/ozayn/planner
-
-- id: house-of-sweden
-  url: https://www.eventbrite.com/o/embassy-of-sweden-washington-dc-1856264527
-  venue: house-of-sweden
-  evidence: documented
-  basis: github.com/ozayn/planner
-
-- id: embassy-of-finland
-  url: https://www.eventbrite.com/o/embassy-of-finland-25380847919
-  venue: embassy-of-finland
-  evidence: documented
-  basis: github.com/ozayn/planner
-
-- id: sultan-qaboos-cultural-center
-  url: https://www.eventbrite.com/o/38833977203
-  venue: sultan-qaboos-cultural-center
-  evidence: documented
-  basis: github.com/ozayn/planner
-
-- id: national-archives-museum
-  url: https://www.eventbrite.com/o/national-archives-104154113721
-  venue: national-archives-museum
-  evidence: documented
-  basis: github.com/ozayn/planner
-
-- id: johns-hopkins-university-bloomberg-center
-  url: https://www.eventbrite.com/o/johns-hopkins-university-bloomberg-center-73707313643
-  venue: johns-hopkins-university-bloomberg-center
-  evidence: documented
-  basis: github.com/ozayn/planner
-
-- id: eaton-dc
-  url: https://www.eventbrite.com/o/eaton-dc-17606335636
-  venue: eaton-dc
-  evidence: documented
-  basis: github.com/ozayn/planner
-
-- id: dupont-underground
-  url: https://www.eventbrite.com/o/dupont-underground-102311213091
-  venue: dupont-underground
-  evidence: documented
-  basis: github.com/ozayn/planner
-
-- id: iaa-at-hillyer
-  url: https://athillyer.org/hillyer-events/
-  venue: iaa-at-hillyer
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed
-
-- id: songbyrd-music-house
-  url: https://songbyrddc.com/events/
-  venue: songbyrd-music-house
-  evidence: documented
-  basis: github.com/Jmetcalf26/jmetcalf26.github.io, github.com/gsooter/greenroom
-
-- id: national-museum-of-women-in-the-arts
-  url: https://nmwa.org/wp-json/wp/v2/event
-  venue: national-museum-of-women-in-the-arts
-  evidence: documented
-  basis: github.com/abuelocarl/tmc-cultural-calendar, github.com/emanstof-png/event-feed
-
-- id: dumbarton-concerts
-  url: https://dumbartonconcerts.org/26-27-tickets
-  venue: dumbarton-concerts
-  evidence: documented
-  basis: github.com/judell/community-calendar
-
-- id: nextstop-theatre-company
-  url: https://www.nextstoptheatre.org/2026-27-season
-  venue: nextstop-theatre-company
-  evidence: documented
-  basis: github.com/foreignerbr92/nova-things-to-do
-
-- id: arena-stage
-  url: https://www.arenastage.org/tickets/calendar/
-  venue: arena-stage
-  evidence: discovered
-
-- id: adventure-theatre-mtc
-  url: https://www.adventuretheatre-mtc.org/on-stage/
-  venue: adventure-theatre-mtc
-  evidence: discovered
-
-- id: hillwood-estate-museum-and-gardens
-  url: https://hillwoodmuseum.org/events
-  venue: hillwood-estate-museum-and-gardens
-  evidence: discovered
-
-- id: hank-dietles-tavern
-  url: https://www.hankdietles.net/calendar
-  venue: hank-dietles-tavern
-  evidence: discovered
-
-- id: new-deal-cafe
-  url: https://www.newdealcafe.com/events/calendar/
-  venue: new-deal-cafe
-  evidence: discovered
-
-- id: collective-encore
-  url: https://thecollectiveencore.com/calendar-list/calendar/
-  venue: collective-encore
-  evidence: discovered
-
-- id: jvs-restaurant
-  url: https://www.jvsrestaurant.com/calendar
-  venue: jvs-restaurant
-  evidence: discovered
-
-- id: go-go-museum-and-cafe
-  url: https://www.gogomuseumcafe.com/events/list/
-  venue: go-go-museum-and-cafe
-  evidence: discovered
-
-- id: signature-theatre
-  url: https://www.sigtheatre.org/events/
-  venue: signature-theatre
-  evidence: discovered
-
-- id: workhouse-arts-center
-  url: https://www.workhousearts.org/calendar
-  venue: workhouse-arts-center
-  evidence: discovered
-
-- id: hylton-performing-arts-center
-  url: https://hylton.calendar.gmu.edu/
-  venue: hylton-performing-arts-center
-  evidence: discovered
-
-- id: galactic-panther
-  url: https://www.eventbrite.com/o/galactic-panther-art-gallery-43341158153
-  venue: galactic-panther
-  evidence: discovered
-
-- id: rhizome-dc
-  url: https://www.rhizomedc.org/new-events
-  venue: rhizome-dc
-  evidence: documented
-  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/davidanderson3/live-events
-
-- id: sixth-and-i
-  url: https://www.sixthandi.org/wp-json/tribe/events/v1/events
-  venue: sixth-and-i
-  evidence: replayed
-  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/davidanderson3/live-events
-  mixed: true
-
-- id: hill-center
-  url: https://www.hillcenterdc.org/wp-json/tribe/events/v1/events
-  venue: hill-center
-  evidence: documented
-  basis: github.com/emanstof-png/event-feed
-  mixed: true
-
-- id: washington-national-cathedral
-  url: https://cathedral.org/calendar/
-  venue: washington-national-cathedral
-  evidence: documented
-  basis: github.com/judell/community-calendar
-  mixed: true
-
-- id: bethesda-theater
-  url: https://www.bethesdatheater.com/
-  venue: bethesda-theater
-  evidence: documented
-  basis: github.com/gsooter/greenroom, github.com/dstillman76/capital-weather-events
-
-- id: miracle-theatre-films
-  url: https://themiracletheatre.com/event-category/in-theatre-movies/feed/
-  venue: miracle-theatre
-  evidence: documented
-  basis: github.com/defrank1/dc-film
-  mayBeEmpty: true
+# Feeds that serve several venues
 
 - id: smithsonian
   url: https://www.trumba.com/calendars/smithsonian-events.json
@@ -461,63 +22,9 @@
       anacostia-community-museum,
       steven-f-udvar-hazy-center,
     ]
+  role: venue
   evidence: documented
   basis: github.com/rafael-diaz7/localloop, github.com/emanstof-png/event-feed
-  role: venue
-
-- id: capitalbop
-  url: https://www.capitalbop.com/wp-json/capitalbop/v1/events
-  venues: [blues-alley]
-  evidence: replayed
-  basis: github.com/Brian-Egan/jazz_agent, github.com/judell/community-calendar
-
-- id: visit-alexandria
-  url: https://visitalexandria.com/wp-json/ical/v1/events/all
-  venues:
-    [
-      george-washington-masonic-national-memorial,
-      alexandria-history-museum-at-the-lyceum,
-      woodlawn-and-pope-leighey-house,
-    ]
-  evidence: replayed
-  basis: github.com/dstillman76/capital-weather-events
-  mixed: true
-
-- id: bethesda-urban-partnership
-  url: https://www.bethesda.org/wp-json/tribe/events/v1/events
-  venues: [music-center-at-strathmore, bethesda-theater]
-  evidence: replayed
-  basis: github.com/dstillman76/capital-weather-events
-  mixed: true
-
-- id: prince-georges-parks
-  url: https://www.pgparks.com/wp-json/tribe/events/v1/events
-  venues:
-    [
-      brentwood-arts-exchange,
-      riversdale-house-museum,
-      college-park-aviation-museum,
-      montpelier-arts-center,
-      publick-playhouse,
-      harmony-hall-arts-center,
-    ]
-  evidence: replayed
-  basis: github.com/dstillman76/capital-weather-events, github.com/davidanderson3/live-events
-  mixed: true
-
-- id: city-of-rockville
-  url: https://www.rockvillemd.gov/wp-json/tribe/events/v1/events
-  venues: [f-scott-fitzgerald-theatre, glenview-mansion]
-  evidence: documented
-  basis: github.com/dstillman76/capital-weather-events
-  mixed: true
-
-- id: arlington-public-library
-  url: https://arlingtonva.libcal.com/ical_subscribe.php?cid=12881
-  venues: [arlington-central-library]
-  evidence: documented
-  basis: github.com/tophe112-source/mapsee-aggregator, github.com/yunkewang/nova-kids
-  mixed: true
 
 - id: dc-public-library
   url: https://dclibrary.libnet.info/eeventcaldata
@@ -527,12 +34,83 @@
       cleveland-park-library,
       dorothy-i-height-benning-library,
     ]
+  role: venue
   evidence: documented
   basis: github.com/taraprakash06/Literary-Events-Calendar, github.com/emanstof-png/event-feed
   mixed: true
 
+- id: capitalbop
+  url: https://www.capitalbop.com/wp-json/capitalbop/v1/events
+  venues: [blues-alley, bonne-vie-cafe, bourbon-boulevard, laportas]
+  evidence: replayed
+  basis: github.com/Brian-Egan/jazz_agent
+  genres: [Jazz]
+
+- id: georgetown-bid
+  url: https://www.georgetowndc.com/wp-json/tribe/events/v1/events
+  venues: [tudor-place]
+  evidence: documented
+  basis: github.com/dstillman76/capital-weather-events
+  mixed: true
+
+- id: villa-albertine
+  url: https://www.eventbrite.com/o/villa-albertine-washington-dc-45418629363
+  venues: [la-maison-francaise]
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mayBeEmpty: true
+
+- id: theatre-washington
+  url: https://theatrewashington.org/upcoming-shows
+  venues: [theater-j, national-theatre]
+  evidence: documented
+  basis: github.com/davidanderson3/live-events
+  genres: [Theater]
+  note: It names companies, not halls, so any company that is a venue or an alias is placed. Only these two were seen in it.
+
+- id: busboys-and-poets
+  url: https://www.busboysandpoets.com/wp-json/wp/v2/events/more
+  venues:
+    [
+      busboys-and-poets-14th-and-v,
+      busboys-and-poets-anacostia,
+      busboys-and-poets-shirlington,
+      busboys-and-poets-hyattsville,
+      busboys-and-poets-450k,
+      busboys-and-poets-brookland,
+      busboys-and-poets-takoma,
+      busboys-and-poets-columbia,
+    ]
+  role: venue
+  evidence: documented
+  basis: github.com/taraprakash06/Literary-Events-Calendar (src/lib/busboys-poets-client.ts)
+  mixed: true
+
+- id: alamo-drafthouse
+  url: https://drafthouse.com/s/mother/v2/schedule/market/dc-metro-area
+  venues: [alamo-drafthouse-dc-bryant-street, alamo-drafthouse-crystal-city]
+  role: venue
+  evidence: documented
+  basis: github.com/juliangp98/Cinema-Club-DC (backend/scrapers/alamo.py)
+
+- id: visit-alexandria
+  url: https://visitalexandria.com/wp-json/ical/v1/events/all
+  venues:
+    [
+      george-washington-masonic-national-memorial,
+      alexandria-history-museum-at-the-lyceum,
+      woodlawn-and-pope-leighey-house,
+      george-washingtons-mount-vernon,
+      principle-gallery,
+      christ-church-alexandria,
+      lloyd-house,
+    ]
+  evidence: replayed
+  basis: github.com/dstillman76/capital-weather-events
+  mixed: true
+
 - id: ticketmaster
-  url: https://app.ticketmaster.com/discovery/v2/events.json?countryCode=US&stateCode=DC,MD,VA
+  url: https://app.ticketmaster.com/discovery/v2/events.json?classificationName=-sports&venueId=KovZpa3rme,KovZpZA6tFlA,KovZ917A5LV,KovZ917AJ17,KovZpZAJ6nlA,KovZ917AJfx,rZ7HnEZ173pqg,KovZpZAadt7A,KovZpZAEetJA,KovZpZAtvJeA,ZFr9jZea1F,KovZpZA1tInA,KovZpZAE76EA,KovZpZAEk6JA,KovZpZA1JkvA,KovZpZAJv7aA,KovZpaKdYe,KovZpaKuJe,KovZpZAa1eEA,ZFr9jZak17,KovZpZA1JAFA
   venues:
     [
       birchmere,
@@ -553,25 +131,575 @@
       lisner-auditorium,
       kennedy-center,
     ]
+  role: tickets
   evidence: replayed
   basis: github.com/ibcoleman/districtlive-server, github.com/judell/community-calendar
-  role: tickets
   apiKey: { variable: TICKETMASTER_API_KEY, parameter: apikey }
+  note: Only halls with no known feed of their own are asked for, since a search stops at 1,000 results.
 
-- id: national-gallery-of-art
-  url: https://www.nga.gov/
-  venue: national-gallery-of-art
-  evidence: discovered
+- id: alexandria-library
+  url: https://alexandria.libnet.info/eeventcaldata
+  venues: [beatley-central-library]
+  role: venue
+  evidence: documented
+  basis: github.com/yunkewang/nova-kids for the host and its branches, github.com/jenkur86-afk/funhive-web for Communico's fixed path
+  mixed: true
+
+- id: arlington-public-library
+  url: https://arlingtonva.libcal.com/ajax/calendar/list?c=12881
+  venues: [arlington-central-library]
+  role: venue
+  evidence: documented
+  basis: github.com/yunkewang/nova-kids (scrapers/arlington_library.py)
+  mixed: true
+
+- id: fairfax-county-public-library
+  url: https://librarycalendar.fairfaxcounty.gov/ajax/calendar/list?c=6524
+  venues:
+    [
+      city-of-fairfax-regional-library,
+      centreville-regional-library,
+      herndon-fortnightly-library,
+      sherwood-regional-library,
+    ]
+  role: venue
+  evidence: documented
+  basis: github.com/yunkewang/nova-kids (scrapers/fairfax_library.py)
+  mixed: true
+
+- id: loudoun-county-public-library
+  url: https://loudoun.libnet.info/eeventcaldata
+  venues:
+    [
+      ashburn-library,
+      brambleton-library,
+      cascades-library,
+      sterling-library,
+      gum-spring-library,
+      rust-library,
+    ]
+  role: venue
+  evidence: documented
+  basis: github.com/yunkewang/nova-kids for the host and its branches, github.com/jenkur86-afk/funhive-web for Communico's fixed path
+  mixed: true
+
+- id: montgomery-county-public-libraries
+  url: https://mcpl.libnet.info/eeventcaldata
+  venues: [silver-spring-library, rockville-memorial-library, wheaton-library]
+  role: venue
+  evidence: documented
+  basis: github.com/taraprakash06/Literary-Events-Calendar (src/lib/mcpl-libnet.ts)
+  mixed: true
+
+- id: bethesda-urban-partnership
+  url: https://www.bethesda.org/wp-json/tribe/events/v1/events
+  venues: [music-center-at-strathmore, bethesda-theater, triangle-art-studios]
+  evidence: replayed
+  basis: github.com/dstillman76/capital-weather-events
+  mixed: true
+
+- id: visit-montgomery
+  url: https://visitmontgomery.com/wp-json/geodir/v2/events
+  venues:
+    [
+      olney-theatre-center,
+      music-center-at-strathmore,
+      puppet-co,
+      gallery-b,
+      peoples-book,
+      amy-kaslow-gallery,
+      artists-and-makers-studios,
+      gaithersburg-community-museum,
+      kentlands-mansion,
+    ]
+  evidence: documented
+  basis: github.com/dstillman76/capital-weather-events (tests/fixtures/coverage/mont-next-1.json)
+  mixed: true
+
+- id: prince-georges-county-library
+  url: https://pgcmls.libnet.info/eeventcaldata
+  venues: [hyattsville-library, greenbelt-library, laurel-library]
+  role: venue
+  evidence: documented
+  basis: github.com/jenkur86-afk/funhive-web for the platform, and a public source audit, whose repository is not known, for the host
+  mixed: true
+  note: The same path on pgcmls.info answers an empty list.
+
+- id: prince-georges-parks
+  url: https://www.pgparks.com/wp-json/tribe/events/v1/events
+  venues: [brentwood-arts-exchange, riversdale-house-museum, college-park-aviation-museum]
+  evidence: replayed
+  basis: github.com/dstillman76/capital-weather-events, github.com/davidanderson3/live-events
+  mixed: true
+  note: It names a building only in a tag. The response that was read had its tags removed.
+
+# DC: known feeds and pages
+
+- id: hirshhorn-museum-and-sculpture-garden
+  url: https://hirshhorn.si.edu/wp-json/tribe/events/v1/events
+  venue: hirshhorn-museum-and-sculpture-garden
+  evidence: documented
+  basis: github.com/thomasruntaochen-ops/art_activity_collections, github.com/abuelocarl/tmc-cultural-calendar
+
+- id: national-museum-of-asian-art
+  url: https://asia.si.edu/whats-on/events/search/
+  venue: national-museum-of-asian-art
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar, github.com/thomasruntaochen-ops/art_activity_collections
+
+- id: asian-art-exhibitions
+  url: https://asia.si.edu/whats-on/exhibitions/
+  venue: national-museum-of-asian-art
+  evidence: documented
+  basis: github.com/ozayn/planner
+  genres: [Exhibition]
+  note: Read as a plain page, which has not been tried on this one.
+
+- id: african-art-exhibitions
+  url: https://africa.si.edu/exhibitions/current-exhibitions/
+  venue: national-museum-of-african-art
+  evidence: documented
+  basis: github.com/ozayn/planner
+  genres: [Exhibition]
+  note: Read as a plain page, which has not been tried on this one.
+
+- id: national-museum-of-african-american-history-and-culture
+  url: https://nmaahc.si.edu/events
+  venue: national-museum-of-african-american-history-and-culture
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar
+
+- id: national-museum-of-american-history
+  url: https://americanhistory.si.edu/events/calendar
+  venue: national-museum-of-american-history
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar
+
+- id: national-museum-of-natural-history
+  url: https://naturalhistory.si.edu/events
+  venue: national-museum-of-natural-history
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar
+
+- id: national-museum-of-the-american-indian
+  url: https://www.trumba.com/calendars/american-indian-museum.json
+  venue: national-museum-of-the-american-indian
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar
+
+- id: national-air-and-space-museum
+  url: https://airandspace.si.edu/whats-on/events
+  venue: national-air-and-space-museum
+  venues: [steven-f-udvar-hazy-center]
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar
 
 - id: united-states-holocaust-memorial-museum
-  url: https://www.ushmm.org/
+  url: https://5d2qbr1cok.execute-api.us-east-1.amazonaws.com/prod/events
   venue: united-states-holocaust-memorial-museum
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar (scrapers/ushmm_scraper.py)
+  note: The address that the museum's online calendar loads.
+
+- id: national-archives-museum
+  url: https://www.eventbrite.com/o/national-archives-104154113721
+  venue: national-archives-museum
+  evidence: documented
+  basis: github.com/ozayn/planner
+
+- id: american-art-exhibitions
+  url: https://americanart.si.edu/exhibitions
+  venue: smithsonian-american-art-museum
+  evidence: documented
+  basis: github.com/ozayn/planner
+  genres: [Exhibition]
+  note: Read as a plain page, which has not been tried on this one. The Renwick's exhibitions are on it too, and may be placed at the main building.
+
+- id: portrait-gallery-exhibitions
+  url: https://npg.si.edu/whats-on/current-exhibitions
+  venue: national-portrait-gallery
+  evidence: documented
+  basis: github.com/ozayn/planner
+  genres: [Exhibition]
+  note: Read as a plain page, which has not been tried on this one.
+
+- id: national-building-museum
+  url: https://nbm.org/events/
+  venue: national-building-museum
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar, github.com/ozayn/planner
+
+- id: building-museum-exhibitions
+  url: https://nbm.org/exhibitions/
+  venue: national-building-museum
+  evidence: documented
+  basis: github.com/ozayn/planner
+  genres: [Exhibition]
+  note: Read as a plain page, which has not been tried on this one.
+
+- id: sixth-and-i
+  url: https://www.sixthandi.org/wp-json/tribe/events/v1/events
+  venue: sixth-and-i
+  evidence: replayed
+  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/davidanderson3/live-events
+  mixed: true
+
+- id: johns-hopkins-university-bloomberg-center
+  url: https://www.eventbrite.com/o/johns-hopkins-university-bloomberg-center-73707313643
+  venue: johns-hopkins-university-bloomberg-center
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mixed: true
+  mayBeEmpty: true
+
+- id: national-museum-of-women-in-the-arts
+  url: https://nmwa.org/wp-json/wp/v2/event
+  venue: national-museum-of-women-in-the-arts
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar, github.com/emanstof-png/event-feed
+
+- id: dc-improv
+  url: https://dcimprov-com.seatengine.com/calendar
+  venue: dc-improv
+  evidence: documented
+  basis: github.com/gioe/laughtrack, github.com/ajn123/touchGrassDCSST
+
+- id: eaton-dc
+  url: https://www.eventbrite.com/o/eaton-dc-17606335636
+  venue: eaton-dc
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mixed: true
+  mayBeEmpty: true
+
+- id: sultan-qaboos-cultural-center
+  url: https://www.eventbrite.com/o/38833977203
+  venue: sultan-qaboos-cultural-center
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mixed: true
+  mayBeEmpty: true
+
+- id: church-of-the-epiphany
+  url: https://epiphanydc.org/events/category/epiphany-tuesday-concert-series/?ical=1
+  venue: church-of-the-epiphany
+  evidence: documented
+  basis: github.com/judell/community-calendar
+  genres: [Concert]
+
+- id: japan-information-and-culture-center
+  url: https://www.eventbrite.com/o/10807307274
+  venue: japan-information-and-culture-center
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mayBeEmpty: true
+
+- id: house-of-sweden
+  url: https://www.eventbrite.com/o/embassy-of-sweden-washington-dc-1856264527
+  venue: house-of-sweden
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mixed: true
+  mayBeEmpty: true
+
+- id: la-maison-francaise
+  url: https://media.franceintheus.org/events/?ical=1
+  venue: la-maison-francaise
+  evidence: documented
+  basis: github.com/emanstof-png/event-feed
+  mixed: true
+  mayBeEmpty: true
+
+- id: phillips-collection
+  url: https://www.phillipscollection.org/events
+  venue: phillips-collection
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar, github.com/emanstof-png/event-feed
+
+- id: dupont-underground
+  url: https://www.eventbrite.com/o/dupont-underground-102311213091
+  venue: dupont-underground
+  evidence: documented
+  basis: github.com/ozayn/planner
+
+- id: edlavitch-dcjcc
+  url: https://www.edcjcc.org/events/?ical=1
+  venue: theater-j
+  evidence: documented
+  basis: github.com/emanstof-png/event-feed
+  mixed: true
+
+- id: comedy-loft-of-dc
+  url: https://www.dccomedyloft.com/events
+  venue: comedy-loft-of-dc
+  evidence: documented
+  basis: github.com/gioe/laughtrack, github.com/ajn123/touchGrassDCSST
+
+- id: kramers
+  url: https://www.eventbrite.com/o/kramers-12998924955
+  venue: kramers
+  evidence: documented
+  basis: github.com/ozayn/planner, github.com/emanstof-png/event-feed
+
+- id: korean-cultural-center-washington-dc
+  url: https://www.eventbrite.com/o/korean-cultural-center-washington-dc-30268623512
+  venue: korean-cultural-center-washington-dc
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mayBeEmpty: true
+
+- id: italian-cultural-institute-of-washington
+  url: https://www.eventbrite.com/o/italian-cultural-institute-of-washington-3947489343
+  venue: italian-cultural-institute-of-washington
+  evidence: documented
+  basis: github.com/ozayn/planner
+
+- id: embassy-of-finland
+  url: https://www.eventbrite.com/o/embassy-of-finland-25380847919
+  venue: embassy-of-finland
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mixed: true
+  mayBeEmpty: true
+
+- id: washington-improv-theater
+  url: https://www.eventbrite.com/o/washington-improv-theater-36989898383
+  venue: washington-improv-theater
+  evidence: documented
+  basis: github.com/ozayn/planner
+
+- id: goethe-institut-washington
+  url: https://www.goethe.de/ins/us/en/rss/was/ver.rss
+  venue: goethe-institut-washington
+  evidence: documented
+  basis: github.com/emanstof-png/event-feed
+  mixed: true
+  mayBeEmpty: true
+
+- id: 930-club
+  url: https://www.930.com/
+  venue: 930-club
+  evidence: replayed
+  basis: github.com/Jmetcalf26/jmetcalf26.github.io, github.com/dllpoliticalintegrity/dc-events-digest
+
+- id: atlantis
+  url: https://theatlantis.com/
+  venue: atlantis
+  evidence: replayed
+  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/gsooter/greenroom
+
+- id: black-cat
+  url: https://www.blackcatdc.com/schedule.html
+  venue: black-cat
+  evidence: replayed
+  basis: github.com/Jmetcalf26/jmetcalf26.github.io, github.com/gsooter/greenroom
+
+- id: lincoln-theatre
+  url: https://www.thelincolndc.com/
+  venue: lincoln-theatre
+  evidence: replayed
+  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/gsooter/greenroom
+
+- id: dc9
+  url: https://dc9.club/api/plot/v1/listings?currentpage=1&notLoaded=false&listingsPerPage=100&_locale=user
+  venue: dc9
+  evidence: replayed
+  basis: github.com/Jmetcalf26/jmetcalf26.github.io, github.com/gsooter/greenroom
+
+- id: howard-theatre
+  url: https://www.unionstagepresents.com/the-howard/shows
+  venue: howard-theatre
+  evidence: replayed
+  basis: github.com/bartlettjude/usp-store
+
+- id: flash
+  url: https://www.flashdc.com/schedule
+  venue: flash
+  evidence: documented
+  basis: github.com/judell/community-calendar
+
+- id: madams-organ
+  url: https://madamsorgan.com/events/feed/
+  venue: madams-organ
+  evidence: documented
+  basis: github.com/judell/community-calendar
+
+- id: spain-arts-and-culture
+  url: https://www.spainculture.us/city/washington-dc/feed/
+  venue: spain-arts-and-culture
+  evidence: documented
+  basis: github.com/emanstof-png/event-feed
+
+- id: suns-cinema
+  url: https://sunscinema.com/
+  venue: suns-cinema
+  evidence: replayed
+  basis: github.com/defrank1/dc-film
+
+- id: rhizome-dc
+  url: https://www.rhizomedc.org/new-events
+  venue: rhizome-dc
+  evidence: documented
+  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/davidanderson3/live-events
+
+- id: songbyrd-music-house
+  url: https://dice.fm/venue/songbyrd-r58r
+  venue: songbyrd-music-house
+  evidence: documented
+  basis: github.com/gsooter/greenroom
+  note: Its own site has refused other collectors.
+
+- id: national-postal-museum
+  url: https://www.trumba.com/calendars/published-calendars-npm.json
+  venue: national-postal-museum
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar
+
+- id: byrdland
+  url: https://dice.fm/venue/byrdland-wo3n
+  venue: byrdland
+  evidence: documented
+  basis: github.com/gsooter/greenroom
+
+- id: pocket
+  url: https://thepocket.7drumcity.com/shows-preview
+  venue: pocket
+  evidence: documented
+  basis: github.com/judell/community-calendar, github.com/Jmetcalf26/jmetcalf26.github.io
+
+- id: berhta
+  url: https://dice.fm/venue/berhta-8emn5
+  venue: berhta
+  evidence: documented
+  basis: github.com/gsooter/greenroom
+
+- id: pie-shop
+  url: https://www.pieshopdc.com/shows
+  venue: pie-shop
+  evidence: documented
+  basis: github.com/gsooter/greenroom, github.com/Jmetcalf26/jmetcalf26.github.io
+
+- id: library-of-congress
+  url: https://www.loc.gov/events/
+  venue: library-of-congress
+  evidence: documented
+  basis: github.com/defrank1/dc-film
+  mixed: true
+  note: Slow, and one project met a bot check.
+
+- id: hill-center
+  url: https://www.hillcenterdc.org/wp-json/tribe/events/v1/events
+  venue: hill-center
+  evidence: documented
+  basis: github.com/emanstof-png/event-feed
+  mixed: true
+
+- id: miracle-theatre
+  url: https://www.unionstagepresents.com/miracle-theatre/shows
+  venue: miracle-theatre
+  evidence: replayed
+  basis: github.com/bartlettjude/usp-store
+
+- id: miracle-theatre-films
+  url: https://themiracletheatre.com/event-category/in-theatre-movies/feed/
+  venue: miracle-theatre
+  evidence: documented
+  basis: github.com/defrank1/dc-film
+  genres: [Film]
+  mayBeEmpty: true
+
+- id: capital-turnaround
+  url: https://www.unionstagepresents.com/capital-turnaround/shows
+  venue: capital-turnaround
+  evidence: replayed
+  basis: github.com/bartlettjude/usp-store
+
+- id: nationals-park
+  url: https://www.unionstagepresents.com/nationals-park/shows
+  venue: nationals-park
+  evidence: replayed
+  basis: github.com/bartlettjude/usp-store
+  mayBeEmpty: true
+
+- id: anthem
+  url: https://www.theanthemdc.com/calendar/
+  venue: anthem
+  evidence: replayed
+  basis: github.com/dllpoliticalintegrity/dc-events-digest, github.com/dan2bit/live-shows
+
+- id: union-stage
+  url: https://www.unionstagepresents.com/union-stage/shows
+  venue: union-stage
+  evidence: replayed
+  basis: github.com/bartlettjude/usp-store
+
+- id: pearl-street-warehouse
+  url: https://www.unionstagepresents.com/pearl-street/shows
+  venue: pearl-street-warehouse
+  evidence: replayed
+  basis: github.com/bartlettjude/usp-store
+
+- id: international-spy-museum
+  url: https://www.spymuseum.org/calendar/
+  venue: international-spy-museum
+  evidence: documented
+  basis: github.com/abuelocarl/tmc-cultural-calendar
+
+- id: embassy-of-switzerland
+  url: https://www.eventbrite.com/o/embassy-of-switzerland-in-the-usa-29752613551
+  venue: embassy-of-switzerland
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mixed: true
+  mayBeEmpty: true
+
+- id: austrian-cultural-forum-washington
+  url: https://www.acfdc.org/events
+  venue: austrian-cultural-forum-washington
+  evidence: documented
+  basis: github.com/emanstof-png/event-feed, github.com/ozayn/planner
+
+- id: embassy-of-the-netherlands
+  url: https://www.eventbrite.com/o/embassy-of-the-kingdom-of-the-netherlands-32846230335
+  venue: embassy-of-the-netherlands
+  evidence: documented
+  basis: github.com/ozayn/planner
+  mixed: true
+  mayBeEmpty: true
+
+- id: politics-and-prose
+  url: https://politics-prose.com/events/calendar
+  venue: politics-and-prose
+  venues: [politics-and-prose-at-the-wharf, politics-and-prose-at-union-market]
+  evidence: documented
+  basis: github.com/taraprakash06/Literary-Events-Calendar (src/lib/politics-prose-client.ts)
+  note: One project reads it under its own name, and another was refused.
+
+- id: comet-ping-pong
+  url: https://calendar.rediscoverfirebooking.com/cpp-shows-preview
+  venue: comet-ping-pong
+  evidence: documented
+  basis: github.com/gsooter/greenroom
+
+- id: avalon-theatre
+  url: https://prod5.agileticketing.net/websales/feed.ashx?guid=ebe3acab-05c7-4109-9a69-78d1846b26af
+  venue: avalon-theatre
+  evidence: documented
+  basis: github.com/juliangp98/Cinema-Club-DC (backend/scrapers/avalon.py)
+
+# DC: found at run time. A site of many places has `venues` and no `venue`
+
+- id: national-gallery-of-art
+  url: https://www.nga.gov/calendar
+  venue: national-gallery-of-art
   evidence: discovered
+  note: Other projects report that it refuses plain requests. Ask it for a feed.
 
 - id: united-states-botanic-garden
   url: https://www.usbg.gov/
   venue: united-states-botanic-garden
   evidence: discovered
+  mixed: true
 
 - id: capital-jewish-museum
   url: https://capitaljewishmuseum.org/
@@ -595,17 +723,23 @@
   evidence: discovered
 
 - id: capital-one-arena
-  url: https://www.capitalonearena.com/
+  url: https://www.capitalonearena.com/events/
   venue: capital-one-arena
   evidence: discovered
+  mixed: true
 
 - id: regal-gallery-place
   url: https://www.regmovies.com/theatres/regal-gallery-place-4dx-1551
   venue: regal-gallery-place
   evidence: discovered
 
+- id: touchstone-gallery
+  url: https://www.touchstonegallery.com/
+  venue: touchstone-gallery
+  evidence: discovered
+
 - id: planet-word
-  url: https://planetwordmuseum.org/
+  url: https://planetwordmuseum.org/calendar/
   venue: planet-word
   evidence: discovered
 
@@ -618,6 +752,7 @@
   url: https://www.mcaad.org/
   venue: milken-center-for-advancing-the-american-dream
   evidence: discovered
+  mixed: true
 
 - id: idb-artlac-gallery
   url: https://www.iadb.org/en/who-we-are/topics/art-and-culture
@@ -625,12 +760,12 @@
   evidence: discovered
 
 - id: national-theatre
-  url: https://www.thenationaldc.com/
+  url: https://www.broadwayatthenational.com/shows/
   venue: national-theatre
   evidence: discovered
 
 - id: warner-theatre
-  url: https://www.warnertheatredc.com/
+  url: https://www.warnertheatredc.com/shows
   venue: warner-theatre
   evidence: discovered
 
@@ -640,9 +775,10 @@
   evidence: discovered
 
 - id: kennedy-center
-  url: https://www.kennedy-center.org/
+  url: https://www.kennedy-center.org/whats-on/calendar/
   venue: kennedy-center
   evidence: discovered
+  note: Other projects report that it refuses plain requests. Ask it for a feed.
 
 - id: lisner-auditorium
   url: https://lisner.gwu.edu/
@@ -650,7 +786,7 @@
   evidence: discovered
 
 - id: dar-constitution-hall
-  url: https://www.dar.org/constitution-hall
+  url: https://www.dar.org/constitution-hall/performance-events/
   venue: dar-constitution-hall
   evidence: discovered
 
@@ -670,7 +806,7 @@
   evidence: discovered
 
 - id: arts-club-of-washington
-  url: https://artsclubofwashington.org/
+  url: https://www.artsclubofwashington.org/events
   venue: arts-club-of-washington
   evidence: discovered
 
@@ -688,6 +824,13 @@
   url: https://tudorplace.org/
   venue: tudor-place
   evidence: discovered
+  mixed: true
+
+- id: dumbarton-concerts
+  url: https://dumbartonconcerts.org/
+  venue: dumbarton-concerts
+  evidence: discovered
+  mayBeEmpty: true
 
 - id: georgetown-university-art-galleries
   url: https://guartgalleries.org/
@@ -697,6 +840,11 @@
 - id: amc-georgetown-14
   url: https://www.amctheatres.com/movie-theatres/washington-d-c/amc-georgetown-14
   venue: amc-georgetown-14
+  evidence: discovered
+
+- id: iaa-at-hillyer
+  url: https://athillyer.org/hillyer-events/
+  venue: iaa-at-hillyer
   evidence: discovered
 
 - id: keegan-theatre
@@ -713,6 +861,7 @@
   url: https://heurichhouse.org/
   venue: heurich-house-museum
   evidence: discovered
+  mixed: true
 
 - id: anderson-house
   url: https://www.americanrevolutioninstitute.org/
@@ -728,11 +877,19 @@
   url: https://www.mei.edu/arts-culture
   venue: middle-east-institute-arts-and-culture-center
   evidence: discovered
+  mixed: true
 
-- id: korean-cultural-center-washington-dc
-  url: https://washingtondc.korean-culture.org/
-  venue: korean-cultural-center-washington-dc
+- id: tabard-inn
+  url: https://www.tabardinn.com/upcoming_events/
+  venue: tabard-inn
   evidence: discovered
+  mixed: true
+
+- id: alliance-francaise
+  url: https://francedc.org/events
+  venue: alliance-francaise
+  evidence: discovered
+  mixed: true
 
 - id: studio-theatre
   url: https://www.studiotheatre.org/
@@ -754,18 +911,6 @@
   venue: jojo-restaurant-and-bar
   evidence: discovered
 
-- id: busboysandpoets
-  url: https://www.busboysandpoets.com/
-  venues:
-    [
-      busboys-and-poets-14th-and-v,
-      busboys-and-poets-anacostia,
-      busboys-and-poets-shirlington,
-      busboys-and-poets-hyattsville,
-    ]
-  role: venue
-  evidence: discovered
-
 - id: hamiltonian-artists
   url: https://hamiltonianartists.org/
   venue: hamiltonian-artists
@@ -775,6 +920,7 @@
   url: https://smithcenter.org/art-gallery
   venue: joan-hisaoka-healing-arts-gallery
   evidence: discovered
+  mixed: true
 
 - id: room-808
   url: https://www.room808dc.com/
@@ -801,15 +947,22 @@
   venue: dc-arts-center
   evidence: discovered
 
+- id: bossa-bistro-lounge
+  url: https://bossadc.com/events/
+  venue: bossa-bistro-lounge
+  evidence: discovered
+
 - id: lost-city-books
   url: https://lostcitybookstore.com/
   venue: lost-city-books
   evidence: discovered
+  note: Other projects report that it refuses plain requests. Ask it for a feed.
 
 - id: meridian-international-center
   url: https://meridian.org/
   venue: meridian-international-center
   evidence: discovered
+  mixed: true
 
 - id: gala-hispanic-theatre
   url: https://www.galatheatre.org/
@@ -817,9 +970,15 @@
   evidence: discovered
 
 - id: mexican-cultural-institute
-  url: https://instituteofmexicodc.org/
+  url: https://instituteofmexicodc.org/index.php/events
   venue: mexican-cultural-institute
   evidence: discovered
+
+- id: wonderland-ballroom
+  url: http://www.thewonderlandballroom.com/shows-and-events/
+  venue: wonderland-ballroom
+  evidence: discovered
+  mixed: true
 
 - id: dance-loft-on-14
   url: https://www.danceloft14.org/
@@ -841,11 +1000,6 @@
   venue: dance-place
   evidence: discovered
 
-- id: alamo-drafthouse-dc-bryant-street
-  url: https://drafthouse.com/dc-metro-area/theater/dc-bryant-street
-  venue: alamo-drafthouse-dc-bryant-street
-  evidence: discovered
-
 - id: hartke-theatre
   url: https://drama.catholic.edu/
   venue: hartke-theatre
@@ -855,12 +1009,7 @@
   url: https://angelikafilmcenter.com/popup
   venue: angelika-pop-up-at-union-market
   evidence: discovered
-
-- id: politics-prose
-  url: https://politics-prose.com/
-  venues: [politics-and-prose-at-union-market, politics-and-prose-at-the-wharf, politics-and-prose]
-  role: venue
-  evidence: discovered
+  note: Its listings are loaded by script, so expect none. Ask it for a feed.
 
 - id: linda-k-jordan-gallery
   url: https://gallaudet.edu/art-and-media-design/linda-k-jordan-gallery
@@ -868,8 +1017,13 @@
   evidence: discovered
 
 - id: echostage
-  url: https://echostage.com/
+  url: https://echostage.com/all-events/
   venue: echostage
+  evidence: discovered
+
+- id: culture-dc
+  url: https://www.culturedc.com/events
+  venue: culture-dc
   evidence: discovered
 
 - id: atlas-performing-arts-center
@@ -883,7 +1037,7 @@
   evidence: discovered
 
 - id: folger-shakespeare-library
-  url: https://www.folger.edu/
+  url: https://www.folger.edu/whats-on/
   venue: folger-shakespeare-library
   evidence: discovered
 
@@ -896,56 +1050,88 @@
   url: https://www.eastcitybookshop.com/
   venue: east-city-bookshop
   evidence: discovered
+  note: Its listings are loaded by script, so expect none. Ask it for a feed.
 
 - id: mr-henrys
   url: https://mrhenrysdc.com/
   venue: mr-henrys
   evidence: discovered
 
+- id: arena-stage
+  url: https://www.arenastage.org/tickets/calendar/
+  venue: arena-stage
+  evidence: discovered
+
 - id: rubell-museum-dc
   url: https://rubellmuseum.org/
-  venue: rubell-museum-dc
+  venues: [rubell-museum-dc]
+  role: venue
   evidence: discovered
 
 - id: artechouse-dc
   url: https://www.artechouse.com/
-  venue: artechouse-dc
+  venues: [artechouse-dc]
+  role: venue
   evidence: discovered
 
 - id: museum-of-the-bible
   url: https://www.museumofthebible.org/
   venue: museum-of-the-bible
   evidence: discovered
+  mixed: true
 
 - id: westminster-presbyterian-church
   url: https://westminsterdc.org/
   venue: westminster-presbyterian-church
   evidence: discovered
+  mixed: true
 
 - id: anacostia-arts-center
   url: https://www.anacostiaartscenter.com/
   venue: anacostia-arts-center
+  evidence: discovered
+  mixed: true
+
+- id: go-go-museum-and-cafe
+  url: https://www.gogomuseumcafe.com/events/list/
+  venue: go-go-museum-and-cafe
   evidence: discovered
 
 - id: thearc-theater
   url: https://www.thearcdc.org/
   venue: thearc-theater
   evidence: discovered
+  mixed: true
 
-- id: avalon-theatre
-  url: https://www.theavalon.org/
-  venue: avalon-theatre
+- id: sycamore-and-oak
+  url: https://www.sycamoreandoak.com/events
+  venue: sycamore-and-oak
+  evidence: discovered
+  mixed: true
+
+- id: washington-national-cathedral
+  url: https://cathedral.org/calendar/
+  venue: washington-national-cathedral
+  evidence: discovered
+  mixed: true
+
+- id: hillwood-estate-museum-and-gardens
+  url: https://hillwoodmuseum.org/events
+  venue: hillwood-estate-museum-and-gardens
   evidence: discovered
 
 - id: american-university-museum-at-the-katzen-arts-center
   url: https://www.american.edu/cas/museum
   venue: american-university-museum-at-the-katzen-arts-center
   evidence: discovered
+  note: Other projects report that it refuses plain requests. Ask it for a feed.
 
 - id: greenberg-theatre
   url: https://www.american.edu/arts
-  venue: greenberg-theatre
+  venues: [greenberg-theatre]
+  role: venue
   evidence: discovered
+  note: Other projects report that it refuses plain requests. Ask it for a feed.
 
 - id: kreeger-museum
   url: https://www.kreegermuseum.org/
@@ -956,6 +1142,29 @@
   url: https://www.palisadeshub.org/
   venue: palisades-hub
   evidence: discovered
+  mixed: true
+
+# Northern Virginia: known feeds and pages
+
+- id: galactic-panther
+  url: https://www.eventbrite.com/o/galactic-panther-art-gallery-43341158153
+  venue: galactic-panther
+  evidence: documented
+  basis: github.com/dan2bit/live-shows
+
+- id: arlington-cinema-and-drafthouse
+  url: https://www.arlingtondrafthouse.com/events
+  venue: arlington-cinema-and-drafthouse
+  evidence: documented
+  basis: github.com/gioe/laughtrack, github.com/foreignerbr92/nova-things-to-do
+
+- id: jammin-java
+  url: https://www.unionstagepresents.com/jammin-java/shows
+  venue: jammin-java
+  evidence: replayed
+  basis: github.com/bartlettjude/usp-store
+
+# Northern Virginia: found at run time. A site of many places has `venues` and no `venue`
 
 - id: torpedo-factory-art-center
   url: https://torpedofactory.org/
@@ -988,7 +1197,7 @@
   evidence: discovered
 
 - id: birchmere
-  url: https://www.birchmere.com/
+  url: https://www.birchmere.com/calendar/
   venue: birchmere
   evidence: discovered
 
@@ -1002,11 +1211,6 @@
   venue: rachel-m-schlesinger-concert-hall-and-arts-center
   evidence: discovered
 
-- id: beatley-central-library
-  url: https://alexlibraryva.org/
-  venue: beatley-central-library
-  evidence: discovered
-
 - id: galaxy-hut
   url: https://www.galaxyhut.com/
   venue: galaxy-hut
@@ -1015,6 +1219,11 @@
 - id: renegade
   url: https://renegadeva.com/
   venue: renegade
+  evidence: discovered
+
+- id: museum-of-contemporary-art-arlington
+  url: https://mocaarlington.org/events/
+  venue: museum-of-contemporary-art-arlington
   evidence: discovered
 
 - id: masonexhibitions
@@ -1028,15 +1237,16 @@
   venues: [lubber-run-amphitheater, gunston-arts-center]
   role: venue
   evidence: discovered
+  mixed: true
 
 - id: regal-ballston-quarter
   url: https://www.regmovies.com/theatres/regal-ballston-quarter-0296
   venue: regal-ballston-quarter
   evidence: discovered
 
-- id: alamo-drafthouse-crystal-city
-  url: https://drafthouse.com/dc-metro-area/theater/crystal-city
-  venue: alamo-drafthouse-crystal-city
+- id: signature-theatre
+  url: https://www.sigtheatre.org/events/
+  venue: signature-theatre
   evidence: discovered
 
 - id: thomas-jefferson-community-theatre
@@ -1059,6 +1269,11 @@
   venue: falls-church-arts
   evidence: discovered
 
+- id: jvs-restaurant
+  url: https://www.jvsrestaurant.com/calendar
+  venue: jvs-restaurant
+  evidence: discovered
+
 - id: one-more-page-books
   url: https://www.onemorepagebooks.com/
   venue: one-more-page-books
@@ -1068,11 +1283,13 @@
   url: https://angelikafilmcenter.com/mosaic
   venue: angelika-film-center-mosaic
   evidence: discovered
+  note: Its listings are loaded by script, so expect none. Ask it for a feed.
 
 - id: alden
   url: https://mcleancenter.org/
   venue: alden
   evidence: discovered
+  mixed: true
 
 - id: mclean-project-for-the-arts
   url: https://www.mpaart.org/
@@ -1080,7 +1297,7 @@
   evidence: discovered
 
 - id: capital-one-hall
-  url: https://www.capitalonehall.com/
+  url: https://www.capitalonehall.com/events/
   venue: capital-one-hall
   evidence: discovered
 
@@ -1089,8 +1306,13 @@
   venue: 1st-stage
   evidence: discovered
 
+- id: starr-hill-tysons
+  url: https://www.starrhilltysons.com/events
+  venue: starr-hill-tysons
+  evidence: discovered
+
 - id: wolftrap
-  url: https://www.wolftrap.org/
+  url: https://www.wolftrap.org/calendar/
   venues: [filene-center-at-wolf-trap, barns-at-wolf-trap]
   role: venue
   evidence: discovered
@@ -1104,6 +1326,7 @@
   url: https://restoncommunitycenter.com/
   venue: centerstage-at-reston-community-center
   evidence: discovered
+  mixed: true
 
 - id: tephra-institute-of-contemporary-art
   url: https://www.tephraica.org/
@@ -1115,28 +1338,41 @@
   venue: reston-museum
   evidence: discovered
 
+- id: nextstop-theatre-company
+  url: https://www.nextstoptheatre.org/
+  venue: nextstop-theatre-company
+  evidence: discovered
+
 - id: center-for-the-arts-at-george-mason-university
-  url: https://cfa.gmu.edu/
+  url: https://cfa.gmu.edu/events
   venue: center-for-the-arts-at-george-mason-university
   evidence: discovered
 
 - id: eaglebank-arena
-  url: https://www.eaglebankarena.com/
+  url: https://www.eaglebankarena.com/events
   venue: eaglebank-arena
   evidence: discovered
+  mixed: true
 
 - id: cinema-arts-theatre
   url: https://www.cinemaartstheatre.com/
   venue: cinema-arts-theatre
   evidence: discovered
 
+- id: workhouse-arts-center
+  url: https://www.workhousearts.org/calendar
+  venue: workhouse-arts-center
+  evidence: discovered
+  mixed: true
+
 - id: george-washingtons-mount-vernon
   url: https://www.mountvernon.org/
   venue: george-washingtons-mount-vernon
   evidence: discovered
+  mixed: true
 
 - id: tally-ho-theater
-  url: https://tallyhotheater.com/
+  url: https://tallyhotheater.com/events/
   venue: tally-ho-theater
   evidence: discovered
 
@@ -1147,7 +1383,8 @@
 
 - id: alamo-drafthouse-one-loudoun
   url: https://drafthouse.com/
-  venue: alamo-drafthouse-one-loudoun
+  venues: [alamo-drafthouse-one-loudoun]
+  role: venue
   evidence: discovered
 
 - id: franklin-park-arts-center
@@ -1160,6 +1397,11 @@
   venue: national-sporting-library-and-museum
   evidence: discovered
 
+- id: hylton-performing-arts-center
+  url: https://hylton.calendar.gmu.edu/
+  venue: hylton-performing-arts-center
+  evidence: discovered
+
 - id: artfactory
   url: https://www.virginiaartfactory.org/
   venue: artfactory
@@ -1167,21 +1409,75 @@
 
 - id: manassas-museum
   url: https://www.manassasva.gov/
-  venue: manassas-museum
+  venues: [manassas-museum]
+  role: venue
   evidence: discovered
+  mixed: true
 
 - id: jiffy-lube-live
-  url: https://www.jiffylubelive.com/
+  url: https://www.jiffylubelive.com/shows
   venue: jiffy-lube-live
   evidence: discovered
+  mayBeEmpty: true
 
 - id: national-museum-of-the-marine-corps
   url: https://www.usmcmuseum.com/
   venue: national-museum-of-the-marine-corps
   evidence: discovered
+  mixed: true
+
+# Maryland: known feeds and pages
+
+- id: afi-silver-theatre-and-cultural-center
+  url: https://silver.afi.com/calendar/
+  venue: afi-silver-theatre-and-cultural-center
+  evidence: replayed
+  basis: github.com/defrank1/dc-film
+
+- id: peoples-book
+  url: https://peoplesbooktakoma.com/wp-json/tribe/events/v1/events
+  venue: peoples-book
+  evidence: documented
+  basis: github.com/emanstof-png/event-feed
+
+- id: bethesda-theater
+  url: https://www.bethesdatheater.com/
+  venue: bethesda-theater
+  evidence: documented
+  basis: github.com/gsooter/greenroom
+  note: Read as a plain page, which has not been tried on this one.
+
+- id: writers-center
+  url: https://writer.org/wp-json/tribe/events/v1/events?categories=event
+  venue: writers-center
+  evidence: documented
+  basis: github.com/taraprakash06/Literary-Events-Calendar, github.com/emanstof-png/event-feed
+
+- id: glen-echo-park
+  url: https://glenechopark.org/events-calendar
+  venue: glen-echo-park
+  evidence: documented
+  basis: github.com/tophe112-source/mapsee-aggregator (mapsee_ingest_glenecho.py)
+  skipTitles: ^(silverworks|[\w ]*(studios?|gallery|pottery|glassworks|photoworks))$|ranger|carousel
+  note: Over half of its cards are the opening hours of studios. The children's theaters' shows are placed at the park.
+
+- id: joes-movement-emporium
+  url: https://www.joesmovement.org/listofevents
+  venue: joes-movement-emporium
+  evidence: documented
+  basis: github.com/davidanderson3/live-events
+  mixed: true
+
+- id: clarice-smith-performing-arts-center
+  url: https://theclarice.umd.edu/events/calendar
+  venue: clarice-smith-performing-arts-center
+  evidence: documented
+  basis: A public Python collector of University of Maryland events, whose repository's name is not known
+
+# Maryland: found at run time. A site of many places has `venues` and no `venue`
 
 - id: fillmore-silver-spring
-  url: https://www.fillmoresilverspring.com/
+  url: https://www.fillmoresilverspring.com/shows
   venue: fillmore-silver-spring
   evidence: discovered
 
@@ -1200,12 +1496,6 @@
   venue: king-street-gallery
   evidence: discovered
 
-- id: montgomerycountymd
-  url: https://www.montgomerycountymd.gov/library
-  venues: [silver-spring-library, rockville-memorial-library, wheaton-library]
-  role: venue
-  evidence: discovered
-
 - id: regal-majestic
   url: https://www.regmovies.com/theatres/regal-majestic-1862
   venue: regal-majestic
@@ -1215,11 +1505,19 @@
   url: https://medicalmuseum.health.mil/
   venue: national-museum-of-health-and-medicine
   evidence: discovered
+  mixed: true
+
+- id: quarry-house-tavern
+  url: https://www.quarryhousetavern.com/music
+  venue: quarry-house-tavern
+  evidence: discovered
 
 - id: takoma-park-community-center
   url: https://takomaparkmd.gov/
-  venue: takoma-park-community-center
+  venues: [takoma-park-community-center]
+  role: venue
   evidence: discovered
+  mixed: true
 
 - id: round-house-theatre
   url: https://www.roundhousetheatre.org/
@@ -1233,17 +1531,13 @@
 
 - id: landmark-bethesda-row-cinema
   url: https://www.landmarktheatres.com/
-  venue: landmark-bethesda-row-cinema
+  venues: [landmark-bethesda-row-cinema]
+  role: venue
   evidence: discovered
 
-- id: gallery-b
-  url: https://www.bethesda.org/
-  venue: gallery-b
-  evidence: discovered
-
-- id: glen-echo-park
-  url: https://glenechopark.org/
-  venue: glen-echo-park
+- id: adventure-theatre-mtc
+  url: https://www.adventuretheatre-mtc.org/on-stage/
+  venue: adventure-theatre-mtc
   evidence: discovered
 
 - id: puppet-co
@@ -1251,20 +1545,45 @@
   venue: puppet-co
   evidence: discovered
 
+- id: irish-inn-at-glen-echo
+  url: https://irishinnglenecho.com/events/
+  venue: irish-inn-at-glen-echo
+  evidence: discovered
+
+- id: music-center-at-strathmore
+  url: https://www.strathmore.org/events-tickets/in-the-music-center/
+  venue: music-center-at-strathmore
+  evidence: discovered
+
 - id: mansion-at-strathmore
-  url: https://www.strathmore.org/
-  venue: mansion-at-strathmore
+  url: https://www.strathmore.org/calendar/
+  venues: [mansion-at-strathmore, music-center-at-strathmore]
+  role: venue
+  evidence: discovered
+
+- id: hank-dietles-tavern
+  url: https://www.hankdietles.net/calendar
+  venue: hank-dietles-tavern
   evidence: discovered
 
 - id: josiah-henson-museum-and-park
   url: https://montgomeryparks.org/
-  venue: josiah-henson-museum-and-park
+  venues: [josiah-henson-museum-and-park]
+  role: venue
   evidence: discovered
+  mixed: true
 
 - id: visarts
   url: https://www.visartscenter.org/
   venue: visarts
   evidence: discovered
+
+- id: city-of-rockville
+  url: https://www.rockvillemd.gov/wp-json/tribe/events/v1/events
+  venues: [f-scott-fitzgerald-theatre, glenview-mansion]
+  evidence: discovered
+  mixed: true
+  note: The city's feed is known, but not that it carries these two.
 
 - id: robert-e-parilla-performing-arts-center
   url: https://mcblogs.montgomerycollege.edu/reppac
@@ -1283,8 +1602,10 @@
 
 - id: arts-barn
   url: https://www.gaithersburgmd.gov/
-  venue: arts-barn
+  venues: [arts-barn]
+  role: venue
   evidence: discovered
+  mixed: true
 
 - id: blackrock-center-for-the-arts
   url: https://www.blackrockcenter.org/
@@ -1330,10 +1651,21 @@
   url: https://www.greenbeltcinema.org/
   venue: greenbelt-cinema
   evidence: discovered
+  note: Its listings are loaded by script, so expect none. Ask it for a feed.
 
 - id: greenbelt-arts-center
   url: https://www.greenbeltartscenter.org/
   venue: greenbelt-arts-center
+  evidence: discovered
+
+- id: new-deal-cafe
+  url: https://www.newdealcafe.com/events/calendar/
+  venue: new-deal-cafe
+  evidence: discovered
+
+- id: montpelier-arts-center
+  url: https://www.pgparks.com/facilities/montpelier-arts-center
+  venue: montpelier-arts-center
   evidence: discovered
 
 - id: laurel-mill-playhouse
@@ -1353,30 +1685,53 @@
 
 - id: bowie-playhouse
   url: https://www.cityofbowie.org/
-  venue: bowie-playhouse
+  venues: [bowie-playhouse]
+  role: venue
+  evidence: discovered
+  mixed: true
+
+- id: publick-playhouse
+  url: https://pgarts.org/publick-playhouse/
+  venue: publick-playhouse
   evidence: discovered
 
 - id: center-for-performing-arts-at-prince-georges-community-college
   url: https://www.pgcc.edu/
-  venue: center-for-performing-arts-at-prince-georges-community-college
+  venues: [center-for-performing-arts-at-prince-georges-community-college]
+  role: venue
   evidence: discovered
+  mixed: true
 
 - id: northwest-stadium
   url: https://www.northweststadium.com/
   venue: northwest-stadium
   evidence: discovered
+  mixed: true
+  mayBeEmpty: true
 
 - id: theater-at-mgm-national-harbor
-  url: https://mgmnationalharbor.mgmresorts.com/
+  url: https://www.mgmnationalharbor.com/en/entertainment/the-theater.html
   venue: theater-at-mgm-national-harbor
   evidence: discovered
+
+- id: harmony-hall-arts-center
+  url: https://pgarts.org/
+  venues: [harmony-hall-arts-center]
+  evidence: discovered
+  mixed: true
 
 - id: merriweather-post-pavilion
   url: https://www.merriweathermusic.com/
   venue: merriweather-post-pavilion
   evidence: discovered
+  mayBeEmpty: true
 
 - id: tobys-dinner-theatre
   url: https://tobysdinnertheatre.com/
   venue: tobys-dinner-theatre
+  evidence: discovered
+
+- id: collective-encore
+  url: https://thecollectiveencore.com/calendar-list/calendar/
+  venue: collective-encore
   evidence: discovered

@@ -4,7 +4,7 @@
   name: National Gallery of Art
   kind: museum
   neighborhood: national-mall
-  address: '6th St & Constitution Ave NW, Washington, DC 20565'
+  address: 6th St & Constitution Ave NW, Washington, DC 20565
   lat: 38.89131
   lon: -77.01989
   website: https://www.nga.gov/
@@ -23,7 +23,7 @@
   name: Hirshhorn Museum and Sculpture Garden
   kind: museum
   neighborhood: national-mall
-  address: 'Independence Ave & 7th St SW, Washington, DC 20560'
+  address: Independence Ave & 7th St SW, Washington, DC 20560
   lat: 38.88844
   lon: -77.02295
   website: https://hirshhorn.si.edu/
@@ -34,7 +34,7 @@
   name: National Museum of Asian Art
   kind: museum
   neighborhood: national-mall
-  address: '1050 Independence Ave SW, Washington, DC 20560'
+  address: 1050 Independence Ave SW, Washington, DC 20560
   lat: 38.88797
   lon: -77.02645
   website: https://asia.si.edu/
@@ -46,6 +46,8 @@
       Arthur M. Sackler Gallery,
       Freer and Sackler Galleries,
       Meyer Auditorium,
+      Freer Gallery,
+      Sackler Gallery,
     ]
   tags: [asian-art]
 
@@ -53,7 +55,7 @@
   name: National Museum of African Art
   kind: museum
   neighborhood: national-mall
-  address: '950 Independence Ave SW, Washington, DC 20560'
+  address: 950 Independence Ave SW, Washington, DC 20560
   lat: 38.88796
   lon: -77.02551
   website: https://africa.si.edu/
@@ -64,7 +66,7 @@
   name: National Museum of African American History and Culture
   kind: museum
   neighborhood: national-mall
-  address: '1400 Constitution Ave NW, Washington, DC 20560'
+  address: 1400 Constitution Ave NW, Washington, DC 20560
   lat: 38.8912
   lon: -77.03272
   website: https://nmaahc.si.edu/
@@ -75,7 +77,7 @@
   name: National Museum of American History
   kind: museum
   neighborhood: national-mall
-  address: '1300 Constitution Ave NW, Washington, DC 20560'
+  address: 1300 Constitution Ave NW, Washington, DC 20560
   lat: 38.89123
   lon: -77.03005
   website: https://americanhistory.si.edu/
@@ -86,7 +88,7 @@
   name: National Museum of Natural History
   kind: museum
   neighborhood: national-mall
-  address: '10th St & Constitution Ave NW, Washington, DC 20560'
+  address: 10th St & Constitution Ave NW, Washington, DC 20560
   lat: 38.89122
   lon: -77.02592
   website: https://naturalhistory.si.edu/
@@ -97,7 +99,7 @@
   name: National Museum of the American Indian
   kind: museum
   neighborhood: national-mall
-  address: '4th St & Independence Ave SW, Washington, DC 20560'
+  address: 4th St & Independence Ave SW, Washington, DC 20560
   lat: 38.88827
   lon: -77.01673
   website: https://americanindian.si.edu/
@@ -108,7 +110,7 @@
   name: National Air and Space Museum
   kind: museum
   neighborhood: national-mall
-  address: '650 Jefferson Dr SW, Washington, DC 20560'
+  address: 650 Jefferson Dr SW, Washington, DC 20560
   lat: 38.88816
   lon: -77.0198
   website: https://airandspace.si.edu/
@@ -119,17 +121,23 @@
   name: Smithsonian Associates
   kind: talks
   neighborhood: national-mall
-  address: '1100 Jefferson Dr SW, Washington, DC 20560'
+  address: 1100 Jefferson Dr SW, Washington, DC 20560
   lat: 38.88857
   lon: -77.02688
   website: https://smithsonianassociates.org/
-  aliases: [S. Dillon Ripley Center, Ripley Center, Discovery Theater]
+  aliases:
+    [
+      S. Dillon Ripley Center,
+      Ripley Center,
+      Discovery Theater,
+      Smithsonian Associates Discovery Theater,
+    ]
 
 - id: united-states-holocaust-memorial-museum
   name: United States Holocaust Memorial Museum
   kind: museum
   neighborhood: national-mall
-  address: '100 Raoul Wallenberg Pl SW, Washington, DC 20024'
+  address: 100 Raoul Wallenberg Pl SW, Washington, DC 20024
   lat: 38.88669
   lon: -77.03269
   website: https://www.ushmm.org/
@@ -140,7 +148,7 @@
   name: National Archives Museum
   kind: museum
   neighborhood: national-mall
-  address: '701 Constitution Ave NW, Washington, DC 20408'
+  address: 701 Constitution Ave NW, Washington, DC 20408
   lat: 38.89285
   lon: -77.02286
   website: https://visit.archives.gov/
@@ -150,7 +158,7 @@
   name: United States Botanic Garden
   kind: museum
   neighborhood: national-mall
-  address: '100 Maryland Ave SW, Washington, DC 20001'
+  address: 100 Maryland Ave SW, Washington, DC 20001
   lat: 38.88823
   lon: -77.01286
   website: https://www.usbg.gov/
@@ -160,17 +168,17 @@
   name: Smithsonian American Art Museum
   kind: museum
   neighborhood: penn-quarter
-  address: '8th St & G St NW, Washington, DC 20004'
+  address: 8th St & G St NW, Washington, DC 20004
   lat: 38.89816
   lon: -77.02296
   website: https://americanart.si.edu/
-  aliases: [SAAM, American Art Museum, McEvoy Auditorium, Luce Foundation Center]
+  aliases: [SAAM, American Art Museum, McEvoy Auditorium, Luce Foundation Center, Kogod Courtyard]
 
 - id: national-portrait-gallery
   name: National Portrait Gallery
   kind: museum
   neighborhood: penn-quarter
-  address: '8th St & G St NW, Washington, DC 20001'
+  address: 8th St & G St NW, Washington, DC 20001
   lat: 38.89816
   lon: -77.02296
   website: https://npg.si.edu/
@@ -181,7 +189,7 @@
   name: National Building Museum
   kind: museum
   neighborhood: penn-quarter
-  address: '401 F St NW, Washington, DC 20001'
+  address: 401 F St NW, Washington, DC 20001
   lat: 38.89776
   lon: -77.01755
   website: https://nbm.org/
@@ -192,7 +200,7 @@
   name: Capital Jewish Museum
   kind: museum
   neighborhood: penn-quarter
-  address: '575 3rd St NW, Washington, DC 20001'
+  address: 575 3rd St NW, Washington, DC 20001
   lat: 38.897
   lon: -77.0149
   website: https://capitaljewishmuseum.org/
@@ -202,7 +210,7 @@
   name: 'Shakespeare Theatre Company: Harman Hall'
   kind: theater
   neighborhood: penn-quarter
-  address: '610 F St NW, Washington, DC 20004'
+  address: 610 F St NW, Washington, DC 20004
   lat: 38.89713
   lon: -77.02035
   website: https://www.shakespearetheatre.org/
@@ -213,7 +221,7 @@
   name: 'Shakespeare Theatre Company: Klein Theatre'
   kind: theater
   neighborhood: penn-quarter
-  address: '450 7th St NW, Washington, DC 20004'
+  address: 450 7th St NW, Washington, DC 20004
   lat: 38.89581
   lon: -77.02218
   website: https://www.shakespearetheatre.org/
@@ -223,7 +231,7 @@
   name: Woolly Mammoth Theatre Company
   kind: theater
   neighborhood: penn-quarter
-  address: '641 D St NW, Washington, DC 20004'
+  address: 641 D St NW, Washington, DC 20004
   lat: 38.89499
   lon: -77.02145
   website: https://www.woollymammoth.net/
@@ -233,7 +241,7 @@
   name: Ford's Theatre
   kind: theater
   neighborhood: penn-quarter
-  address: '511 10th St NW, Washington, DC 20004'
+  address: 511 10th St NW, Washington, DC 20004
   lat: 38.89659
   lon: -77.0258
   website: https://fords.org/
@@ -243,7 +251,7 @@
   name: Capital One Arena
   kind: music
   neighborhood: penn-quarter
-  address: '601 F St NW, Washington, DC 20004'
+  address: 601 F St NW, Washington, DC 20004
   lat: 38.89795
   lon: -77.02096
   website: https://www.capitalonearena.com/
@@ -254,17 +262,17 @@
   name: Sixth & I
   kind: talks
   neighborhood: penn-quarter
-  address: '600 I St NW, Washington, DC 20001'
+  address: 600 I St NW, Washington, DC 20001
   lat: 38.90065
   lon: -77.02017
   website: https://www.sixthandi.org/
-  aliases: [Sixth and I, Sixth & I Historic Synagogue, Sixth & I Synagogue, '6th & I']
+  aliases: [Sixth and I, Sixth & I Historic Synagogue, Sixth & I Synagogue, 6th & I]
 
 - id: martin-luther-king-jr-memorial-library
   name: Martin Luther King Jr. Memorial Library
   kind: talks
   neighborhood: penn-quarter
-  address: '901 G St NW, Washington, DC 20001'
+  address: 901 G St NW, Washington, DC 20001
   lat: 38.8987
   lon: -77.02477
   website: https://www.dclibrary.org/
@@ -275,7 +283,7 @@
   name: Johns Hopkins University Bloomberg Center
   kind: talks
   neighborhood: penn-quarter
-  address: '555 Pennsylvania Ave NW, Washington, DC 20001'
+  address: 555 Pennsylvania Ave NW, Washington, DC 20001
   lat: 38.89313
   lon: -77.01935
   website: https://hub.jhu.edu/bloomberg-center
@@ -285,17 +293,35 @@
   name: Regal Gallery Place
   kind: cinema
   neighborhood: penn-quarter
-  address: '701 7th St NW, Washington, DC 20001'
+  address: 701 7th St NW, Washington, DC 20001
   lat: 38.8988
   lon: -77.02107
   website: https://www.regmovies.com/theatres/regal-gallery-place-4dx-1551
   aliases: [Regal Gallery Place & 4DX]
 
+- id: touchstone-gallery
+  name: Touchstone Gallery
+  kind: gallery
+  neighborhood: penn-quarter
+  address: 901 New York Ave NW, Washington, DC 20001
+  lat: 38.902
+  lon: -77.025
+  website: https://www.touchstonegallery.com/
+
+- id: busboys-and-poets-450k
+  name: Busboys and Poets 450K
+  kind: talks
+  neighborhood: penn-quarter
+  address: 450 K St NW, Washington, DC 20001
+  lat: 38.9023
+  lon: -77.0176
+  website: https://www.busboysandpoets.com/
+
 - id: national-museum-of-women-in-the-arts
   name: National Museum of Women in the Arts
   kind: museum
   neighborhood: downtown
-  address: '1250 New York Ave NW, Washington, DC 20005'
+  address: 1250 New York Ave NW, Washington, DC 20005
   lat: 38.90006
   lon: -77.02916
   website: https://nmwa.org/
@@ -306,7 +332,7 @@
   name: Renwick Gallery
   kind: museum
   neighborhood: downtown
-  address: '1661 Pennsylvania Ave NW, Washington, DC 20006'
+  address: 1661 Pennsylvania Ave NW, Washington, DC 20006
   lat: 38.89913
   lon: -77.03908
   website: https://americanart.si.edu/visit/renwick
@@ -316,7 +342,7 @@
   name: Planet Word
   kind: museum
   neighborhood: downtown
-  address: '925 13th St NW, Washington, DC 20005'
+  address: 925 13th St NW, Washington, DC 20005
   lat: 38.90233
   lon: -77.02912
   website: https://planetwordmuseum.org/
@@ -327,7 +353,7 @@
   name: National Geographic Museum of Exploration
   kind: museum
   neighborhood: downtown
-  address: '1600 M St NW, Washington, DC 20036'
+  address: 1600 M St NW, Washington, DC 20036
   lat: 38.9052
   lon: -77.03816
   website: https://moe.nationalgeographic.org/
@@ -337,7 +363,7 @@
   name: Milken Center for Advancing the American Dream
   kind: museum
   neighborhood: downtown
-  address: '1503 Pennsylvania Ave NW, Washington, DC 20005'
+  address: 1503 Pennsylvania Ave NW, Washington, DC 20005
   lat: 38.8991
   lon: -77.03416
   website: https://www.mcaad.org/
@@ -347,7 +373,7 @@
   name: IDB ArtLAC Gallery
   kind: gallery
   neighborhood: downtown
-  address: '1300 New York Ave NW, Washington, DC 20577'
+  address: 1300 New York Ave NW, Washington, DC 20577
   lat: 38.89941
   lon: -77.03053
   website: https://www.iadb.org/en/who-we-are/topics/art-and-culture
@@ -357,7 +383,7 @@
   name: National Theatre
   kind: theater
   neighborhood: downtown
-  address: '1321 Pennsylvania Ave NW, Washington, DC 20004'
+  address: 1321 Pennsylvania Ave NW, Washington, DC 20004
   lat: 38.89642
   lon: -77.03047
   website: https://www.thenationaldc.com/
@@ -367,7 +393,7 @@
   name: Warner Theatre
   kind: music
   neighborhood: downtown
-  address: '513 13th St NW, Washington, DC 20004'
+  address: 513 13th St NW, Washington, DC 20004
   lat: 38.89649
   lon: -77.02935
   website: https://www.warnertheatredc.com/
@@ -378,7 +404,7 @@
   name: The Hamilton Live
   kind: music
   neighborhood: downtown
-  address: '600 14th St NW, Washington, DC 20005'
+  address: 600 14th St NW, Washington, DC 20005
   lat: 38.89769
   lon: -77.03228
   website: https://live.thehamiltondc.com/
@@ -388,7 +414,7 @@
   name: DC Improv
   kind: comedy
   neighborhood: downtown
-  address: '1140 Connecticut Ave NW, Washington, DC 20036'
+  address: 1140 Connecticut Ave NW, Washington, DC 20036
   lat: 38.905
   lon: -77.04114
   website: https://www.dcimprov.com/
@@ -399,7 +425,7 @@
   name: Eaton DC
   kind: arts-center
   neighborhood: downtown
-  address: '1201 K St NW, Washington, DC 20005'
+  address: 1201 K St NW, Washington, DC 20005
   lat: 38.90292
   lon: -77.02847
   website: https://www.eatonworkshop.com/
@@ -409,17 +435,37 @@
   name: Sultan Qaboos Cultural Center
   kind: talks
   neighborhood: downtown
-  address: '1100 16th St NW, Washington, DC 20036'
+  address: 1100 16th St NW, Washington, DC 20036
   lat: 38.90393
   lon: -77.03695
   website: https://www.sqcc.org/
   aliases: [SQCC]
 
+- id: church-of-the-epiphany
+  name: Church of the Epiphany
+  kind: music
+  neighborhood: downtown
+  address: 1317 G St NW, Washington, DC 20005
+  lat: 38.8986
+  lon: -77.0304
+  website: https://epiphanydc.org/
+  tags: [classical]
+
+- id: japan-information-and-culture-center
+  name: Japan Information & Culture Center
+  kind: arts-center
+  neighborhood: downtown
+  address: 1150 18th St NW, Washington, DC 20036
+  lat: 38.9049
+  lon: -77.042
+  website: https://www.eventbrite.com/o/10807307274
+  aliases: [JICC]
+
 - id: kennedy-center
   name: The Kennedy Center
   kind: arts-center
   neighborhood: foggy-bottom
-  address: '2700 F St NW, Washington, DC 20566'
+  address: 2700 F St NW, Washington, DC 20566
   lat: 38.89592
   lon: -77.05572
   website: https://www.kennedy-center.org/
@@ -431,11 +477,13 @@
       Kennedy Center Concert Hall,
       Kennedy Center Opera House,
       Eisenhower Theater,
-      Terrace Theater,
-      Theater Lab,
       Millennium Stage,
       The REACH,
       Justice Forum,
+      Kennedy Center Terrace Theater,
+      Kennedy Center Theater Lab,
+      Kennedy Center Eisenhower Theater,
+      Kennedy Center Family Theater,
     ]
   externalIds: [ZFr9jZak17, KovZpZA1JAFA]
 
@@ -443,7 +491,7 @@
   name: Lisner Auditorium
   kind: music
   neighborhood: foggy-bottom
-  address: '730 21st St NW, Washington, DC 20052'
+  address: 730 21st St NW, Washington, DC 20052
   lat: 38.89931
   lon: -77.04691
   website: https://lisner.gwu.edu/
@@ -454,7 +502,7 @@
   name: DAR Constitution Hall
   kind: music
   neighborhood: foggy-bottom
-  address: '1776 D St NW, Washington, DC 20006'
+  address: 1776 D St NW, Washington, DC 20006
   lat: 38.89397
   lon: -77.04
   website: https://www.dar.org/constitution-hall
@@ -465,7 +513,7 @@
   name: The George Washington University Museum and The Textile Museum
   kind: museum
   neighborhood: foggy-bottom
-  address: '701 21st St NW, Washington, DC 20052'
+  address: 701 21st St NW, Washington, DC 20052
   lat: 38.8986
   lon: -77.0463
   website: https://museum.gwu.edu/
@@ -475,7 +523,7 @@
   name: Art Museum of the Americas
   kind: museum
   neighborhood: foggy-bottom
-  address: '201 18th St NW, Washington, DC 20006'
+  address: 201 18th St NW, Washington, DC 20006
   lat: 38.8928
   lon: -77.04147
   website: https://museum.oas.org/
@@ -485,7 +533,7 @@
   name: Luther W. Brady Art Gallery
   kind: gallery
   neighborhood: foggy-bottom
-  address: '500 17th St NW, Washington, DC 20006'
+  address: 500 17th St NW, Washington, DC 20006
   lat: 38.89585
   lon: -77.03974
   website: https://bradygallery.gwu.edu/
@@ -495,7 +543,7 @@
   name: Arts Club of Washington
   kind: gallery
   neighborhood: foggy-bottom
-  address: '2017 I St NW, Washington, DC 20006'
+  address: 2017 I St NW, Washington, DC 20006
   lat: 38.90158
   lon: -77.04573
   website: https://artsclubofwashington.org/
@@ -505,7 +553,7 @@
   name: Cultural Programs of the National Academy of Sciences
   kind: talks
   neighborhood: foggy-bottom
-  address: '2101 Constitution Ave NW, Washington, DC 20418'
+  address: 2101 Constitution Ave NW, Washington, DC 20418
   lat: 38.89297
   lon: -77.04764
   website: https://www.cpnas.org/
@@ -515,7 +563,7 @@
   name: Blues Alley
   kind: music
   neighborhood: georgetown
-  address: '1073 Wisconsin Ave NW, Washington, DC 20007'
+  address: 1073 Wisconsin Ave NW, Washington, DC 20007
   lat: 38.90469
   lon: -77.06256
   website: https://www.bluesalley.com/
@@ -526,7 +574,7 @@
   name: Dumbarton Oaks
   kind: museum
   neighborhood: georgetown
-  address: '1703 32nd St NW, Washington, DC 20007'
+  address: 1703 32nd St NW, Washington, DC 20007
   lat: 38.91414
   lon: -77.06405
   website: https://www.doaks.org/
@@ -536,7 +584,7 @@
   name: Tudor Place
   kind: museum
   neighborhood: georgetown
-  address: '1644 31st St NW, Washington, DC 20007'
+  address: 1644 31st St NW, Washington, DC 20007
   lat: 38.91149
   lon: -77.06299
   website: https://tudorplace.org/
@@ -546,7 +594,7 @@
   name: Dumbarton Concerts
   kind: music
   neighborhood: georgetown
-  address: '3133 Dumbarton St NW, Washington, DC 20007'
+  address: 3133 Dumbarton St NW, Washington, DC 20007
   lat: 38.9079
   lon: -77.06253
   website: https://www.dumbartonconcerts.org/
@@ -557,7 +605,7 @@
   name: Georgetown University Art Galleries
   kind: gallery
   neighborhood: georgetown
-  address: '3535 Prospect St NW, Washington, DC 20007'
+  address: 3535 Prospect St NW, Washington, DC 20007
   lat: 38.9061
   lon: -77.0699
   website: https://guartgalleries.org/
@@ -567,7 +615,7 @@
   name: House of Sweden
   kind: talks
   neighborhood: georgetown
-  address: '2900 K St NW, Washington, DC 20007'
+  address: 2900 K St NW, Washington, DC 20007
   lat: 38.90199
   lon: -77.05864
   website: https://www.swedenabroad.se/en/embassies/usa-washington
@@ -577,7 +625,7 @@
   name: La Maison Française
   kind: talks
   neighborhood: georgetown
-  address: '4101 Reservoir Rd NW, Washington, DC 20007'
+  address: 4101 Reservoir Rd NW, Washington, DC 20007
   lat: 38.91411
   lon: -77.07869
   website: https://villa-albertine.org/
@@ -587,7 +635,7 @@
   name: AMC Georgetown 14
   kind: cinema
   neighborhood: georgetown
-  address: '3111 K St NW, Washington, DC 20007'
+  address: 3111 K St NW, Washington, DC 20007
   lat: 38.90277
   lon: -77.06171
   website: https://www.amctheatres.com/movie-theatres/washington-d-c/amc-georgetown-14
@@ -597,7 +645,7 @@
   name: The Phillips Collection
   kind: museum
   neighborhood: dupont-circle
-  address: '1600 21st St NW, Washington, DC 20009'
+  address: 1600 21st St NW, Washington, DC 20009
   lat: 38.91151
   lon: -77.04685
   website: https://www.phillipscollection.org/
@@ -607,7 +655,7 @@
   name: IA&A at Hillyer
   kind: gallery
   neighborhood: dupont-circle
-  address: '9 Hillyer Ct NW, Washington, DC 20008'
+  address: 9 Hillyer Ct NW, Washington, DC 20008
   lat: 38.91222
   lon: -77.04731
   website: https://athillyer.org/
@@ -617,7 +665,7 @@
   name: Dupont Underground
   kind: arts-center
   neighborhood: dupont-circle
-  address: '19 Dupont Cir NW, Washington, DC 20036'
+  address: 19 Dupont Cir NW, Washington, DC 20036
   lat: 38.9104
   lon: -77.0432
   website: https://dupontunderground.org/
@@ -627,7 +675,7 @@
   name: The Keegan Theatre
   kind: theater
   neighborhood: dupont-circle
-  address: '1742 Church St NW, Washington, DC 20036'
+  address: 1742 Church St NW, Washington, DC 20036
   lat: 38.91022
   lon: -77.03998
   website: https://keegantheatre.com/
@@ -637,7 +685,7 @@
   name: Theater J
   kind: theater
   neighborhood: dupont-circle
-  address: '1529 16th St NW, Washington, DC 20036'
+  address: 1529 16th St NW, Washington, DC 20036
   lat: 38.91089
   lon: -77.03595
   website: https://theaterj.org/
@@ -648,7 +696,7 @@
   name: The Comedy Loft of DC
   kind: comedy
   neighborhood: dupont-circle
-  address: '1523 22nd St NW, Washington, DC 20037'
+  address: 1523 22nd St NW, Washington, DC 20037
   lat: 38.9103
   lon: -77.04848
   website: https://www.dccomedyloft.com/
@@ -659,7 +707,7 @@
   name: Kramers
   kind: talks
   neighborhood: dupont-circle
-  address: '1517 Connecticut Ave NW, Washington, DC 20036'
+  address: 1517 Connecticut Ave NW, Washington, DC 20036
   lat: 38.91083
   lon: -77.04382
   website: https://www.kramers.com/
@@ -670,7 +718,7 @@
   name: Heurich House Museum
   kind: museum
   neighborhood: dupont-circle
-  address: '1307 New Hampshire Ave NW, Washington, DC 20036'
+  address: 1307 New Hampshire Ave NW, Washington, DC 20036
   lat: 38.90803
   lon: -77.04461
   website: https://heurichhouse.org/
@@ -680,7 +728,7 @@
   name: Anderson House
   kind: museum
   neighborhood: dupont-circle
-  address: '2118 Massachusetts Ave NW, Washington, DC 20008'
+  address: 2118 Massachusetts Ave NW, Washington, DC 20008
   lat: 38.91072
   lon: -77.04772
   website: https://www.americanrevolutioninstitute.org/
@@ -690,7 +738,7 @@
   name: O Museum in the Mansion
   kind: museum
   neighborhood: dupont-circle
-  address: '2020 O St NW, Washington, DC 20036'
+  address: 2020 O St NW, Washington, DC 20036
   lat: 38.90839
   lon: -77.04593
   website: https://www.omuseum.org/
@@ -700,17 +748,27 @@
   name: Middle East Institute Arts and Culture Center
   kind: gallery
   neighborhood: dupont-circle
-  address: '1763 N St NW, Washington, DC 20036'
+  address: 1763 N St NW, Washington, DC 20036
   lat: 38.9075
   lon: -77.0407
   website: https://www.mei.edu/arts-culture
   aliases: [MEI Art Gallery, Middle East Institute]
 
+- id: tabard-inn
+  name: Tabard Inn
+  kind: music
+  neighborhood: dupont-circle
+  address: 1739 N St NW, Washington, DC 20036
+  lat: 38.9075
+  lon: -77.0402
+  website: https://www.tabardinn.com/
+  tags: [jazz]
+
 - id: korean-cultural-center-washington-dc
-  name: 'Korean Cultural Center Washington, D.C.'
+  name: Korean Cultural Center Washington, D.C.
   kind: talks
   neighborhood: embassy-row
-  address: '2370 Massachusetts Ave NW, Washington, DC 20008'
+  address: 2370 Massachusetts Ave NW, Washington, DC 20008
   lat: 38.9137
   lon: -77.0527
   website: https://washingtondc.korean-culture.org/
@@ -720,7 +778,7 @@
   name: Italian Cultural Institute of Washington
   kind: talks
   neighborhood: embassy-row
-  address: '3000 Whitehaven St NW, Washington, DC 20008'
+  address: 3000 Whitehaven St NW, Washington, DC 20008
   lat: 38.91781
   lon: -77.06054
   website: https://iicwashington.esteri.it/
@@ -730,17 +788,27 @@
   name: Embassy of Finland
   kind: talks
   neighborhood: embassy-row
-  address: '3301 Massachusetts Ave NW, Washington, DC 20008'
+  address: 3301 Massachusetts Ave NW, Washington, DC 20008
   lat: 38.92444
   lon: -77.06514
   website: https://finlandabroad.fi/web/usa
   aliases: [Finnish Embassy]
 
+- id: alliance-francaise
+  name: Alliance Française
+  kind: arts-center
+  neighborhood: embassy-row
+  address: 2142 Wyoming Ave NW, Washington, DC 20008
+  lat: 38.9173
+  lon: -77.0483
+  website: https://francedc.org/
+  aliases: [Alliance Française of Washington]
+
 - id: studio-theatre
   name: Studio Theatre
   kind: theater
   neighborhood: logan-circle
-  address: '1501 14th St NW, Washington, DC 20005'
+  address: 1501 14th St NW, Washington, DC 20005
   lat: 38.91004
   lon: -77.03166
   website: https://www.studiotheatre.org/
@@ -751,7 +819,7 @@
   name: Washington Improv Theater
   kind: comedy
   neighborhood: logan-circle
-  address: '1501 14th St NW, Washington, DC 20005'
+  address: 1501 14th St NW, Washington, DC 20005
   lat: 38.91004
   lon: -77.03166
   website: https://witdc.org/
@@ -762,7 +830,7 @@
   name: Transformer
   kind: gallery
   neighborhood: logan-circle
-  address: '1404 P St NW, Washington, DC 20005'
+  address: 1404 P St NW, Washington, DC 20005
   lat: 38.90951
   lon: -77.03234
   website: https://www.transformerdc.org/
@@ -772,7 +840,7 @@
   name: Goethe-Institut Washington
   kind: talks
   neighborhood: logan-circle
-  address: '1377 R St NW, Washington, DC 20009'
+  address: 1377 R St NW, Washington, DC 20009
   lat: 38.9128
   lon: -77.0314
   website: https://www.goethe.de/ins/us/en/sta/wsh.html
@@ -782,28 +850,28 @@
   name: Liszt Institute Washington
   kind: talks
   neighborhood: logan-circle
-  address: '1500 Rhode Island Ave NW, Washington, DC 20005'
+  address: 1500 Rhode Island Ave NW, Washington, DC 20005
   lat: 38.90746
   lon: -77.03505
   website: https://culture.hu/us/washington
   aliases: [Hungarian Cultural Center, Embassy of Hungary]
 
 - id: 930-club
-  name: '9:30 Club'
+  name: 9:30 Club
   kind: music
   neighborhood: u-street
-  address: '815 V St NW, Washington, DC 20001'
+  address: 815 V St NW, Washington, DC 20001
   lat: 38.91802
   lon: -77.02364
   website: https://www.930.com/
-  aliases: ['930 Club', 'The 9:30 Club', '9:30', 'Nightclub 9:30']
+  aliases: [930 Club, The 9:30 Club, 9:30, Nightclub 9:30]
   externalIds: [KovZpZA7knFA]
 
 - id: atlantis
   name: The Atlantis
   kind: music
   neighborhood: u-street
-  address: '2047 9th St NW, Washington, DC 20001'
+  address: 2047 9th St NW, Washington, DC 20001
   lat: 38.91814
   lon: -77.02364
   website: https://theatlantis.com/
@@ -814,7 +882,7 @@
   name: Black Cat
   kind: music
   neighborhood: u-street
-  address: '1811 14th St NW, Washington, DC 20009'
+  address: 1811 14th St NW, Washington, DC 20009
   lat: 38.91458
   lon: -77.03155
   website: https://www.blackcatdc.com/
@@ -824,7 +892,7 @@
   name: Lincoln Theatre
   kind: music
   neighborhood: u-street
-  address: '1215 U St NW, Washington, DC 20009'
+  address: 1215 U St NW, Washington, DC 20009
   lat: 38.91741
   lon: -77.02899
   website: https://www.thelincolndc.com/
@@ -835,7 +903,7 @@
   name: DC9
   kind: music
   neighborhood: u-street
-  address: '1940 9th St NW, Washington, DC 20001'
+  address: 1940 9th St NW, Washington, DC 20001
   lat: 38.91672
   lon: -77.02423
   website: https://dc9.club/
@@ -845,7 +913,7 @@
   name: JoJo Restaurant and Bar
   kind: music
   neighborhood: u-street
-  address: '1518 U St NW, Washington, DC 20009'
+  address: 1518 U St NW, Washington, DC 20009
   lat: 38.91685
   lon: -77.03539
   website: https://www.jojodc.com/
@@ -856,7 +924,7 @@
   name: Busboys and Poets 14th & V
   kind: talks
   neighborhood: u-street
-  address: '2021 14th St NW, Washington, DC 20009'
+  address: 2021 14th St NW, Washington, DC 20009
   lat: 38.91787
   lon: -77.03168
   website: https://www.busboysandpoets.com/
@@ -866,7 +934,7 @@
   name: Hamiltonian Artists
   kind: gallery
   neighborhood: u-street
-  address: '1353 U St NW, Washington, DC 20009'
+  address: 1353 U St NW, Washington, DC 20009
   lat: 38.91733
   lon: -77.03119
   website: https://hamiltonianartists.org/
@@ -876,17 +944,28 @@
   name: Joan Hisaoka Healing Arts Gallery
   kind: gallery
   neighborhood: u-street
-  address: '1632 U St NW, Washington, DC 20009'
+  address: 1632 U St NW, Washington, DC 20009
   lat: 38.91681
   lon: -77.03812
   website: https://smithcenter.org/art-gallery
   aliases: [Smith Center for Healing and the Arts]
 
+- id: bonne-vie-cafe
+  name: Bonne Vie Cafe & Bistro
+  kind: music
+  neighborhood: u-street
+  address: 1604 U St NW, Washington, DC 20009
+  lat: 38.91702
+  lon: -77.03687
+  website: https://www.capitalbop.com/
+  aliases: [Bonne Vie Cafe]
+  tags: [jazz]
+
 - id: room-808
   name: Room 808
   kind: comedy
   neighborhood: petworth
-  address: '808 Upshur St NW, Washington, DC 20011'
+  address: 808 Upshur St NW, Washington, DC 20011
   lat: 38.9418
   lon: -77.024
   website: https://www.room808dc.com/
@@ -897,7 +976,7 @@
   name: The Howard Theatre
   kind: music
   neighborhood: shaw
-  address: '620 T St NW, Washington, DC 20001'
+  address: 620 T St NW, Washington, DC 20001
   lat: 38.91535
   lon: -77.0211
   website: https://thehowardtheatre.com/
@@ -908,7 +987,7 @@
   name: Flash
   kind: music
   neighborhood: shaw
-  address: '645 Florida Ave NW, Washington, DC 20001'
+  address: 645 Florida Ave NW, Washington, DC 20001
   lat: 38.91627
   lon: -77.02142
   website: https://www.flashdc.com/
@@ -919,7 +998,7 @@
   name: Howard University Gallery of Art
   kind: gallery
   neighborhood: shaw
-  address: '2455 6th St NW, Washington, DC 20059'
+  address: 2455 6th St NW, Washington, DC 20059
   lat: 38.92445
   lon: -77.02147
   website: https://finearts.howard.edu/gallery-art
@@ -929,7 +1008,7 @@
   name: DC History Center
   kind: museum
   neighborhood: shaw
-  address: '801 K St NW, Washington, DC 20001'
+  address: 801 K St NW, Washington, DC 20001
   lat: 38.90263
   lon: -77.02295
   website: https://dchistory.org/
@@ -939,7 +1018,7 @@
   name: Sankofa Video Books & Café
   kind: talks
   neighborhood: shaw
-  address: '2714 Georgia Ave NW, Washington, DC 20001'
+  address: 2714 Georgia Ave NW, Washington, DC 20001
   lat: 38.92557
   lon: -77.02309
   website: https://www.sankofa.com/
@@ -949,7 +1028,7 @@
   name: DC Arts Center
   kind: arts-center
   neighborhood: adams-morgan
-  address: '2438 18th St NW, Washington, DC 20009'
+  address: 2438 18th St NW, Washington, DC 20009
   lat: 38.92162
   lon: -77.0427
   website: https://www.dcartscenter.org/
@@ -959,7 +1038,7 @@
   name: Madam's Organ
   kind: music
   neighborhood: adams-morgan
-  address: '2461 18th St NW, Washington, DC 20009'
+  address: 2461 18th St NW, Washington, DC 20009
   lat: 38.92203
   lon: -77.04218
   website: https://www.madamsorgan.com/
@@ -969,7 +1048,7 @@
   name: Bossa Bistro + Lounge
   kind: music
   neighborhood: adams-morgan
-  address: '2463 18th St NW, Washington, DC 20009'
+  address: 2463 18th St NW, Washington, DC 20009
   lat: 38.92209
   lon: -77.0422
   website: https://bossadc.com/
@@ -979,7 +1058,7 @@
   name: Lost City Books
   kind: talks
   neighborhood: adams-morgan
-  address: '2467 18th St NW, Washington, DC 20009'
+  address: 2467 18th St NW, Washington, DC 20009
   lat: 38.9222
   lon: -77.0422
   website: https://lostcitybookstore.com/
@@ -990,7 +1069,7 @@
   name: Meridian International Center
   kind: gallery
   neighborhood: adams-morgan
-  address: '1630 Crescent Pl NW, Washington, DC 20009'
+  address: 1630 Crescent Pl NW, Washington, DC 20009
   lat: 38.92023
   lon: -77.03818
   website: https://meridian.org/
@@ -1000,7 +1079,7 @@
   name: GALA Hispanic Theatre
   kind: theater
   neighborhood: columbia-heights
-  address: '3333 14th St NW, Washington, DC 20010'
+  address: 3333 14th St NW, Washington, DC 20010
   lat: 38.93093
   lon: -77.03244
   website: https://www.galatheatre.org/
@@ -1010,7 +1089,7 @@
   name: Mexican Cultural Institute
   kind: talks
   neighborhood: columbia-heights
-  address: '2829 16th St NW, Washington, DC 20009'
+  address: 2829 16th St NW, Washington, DC 20009
   lat: 38.92555
   lon: -77.03604
   website: https://instituteofmexicodc.org/
@@ -1020,17 +1099,26 @@
   name: SPAIN arts & culture
   kind: talks
   neighborhood: columbia-heights
-  address: '2801 16th St NW, Washington, DC 20009'
+  address: 2801 16th St NW, Washington, DC 20009
   lat: 38.9253
   lon: -77.0361
   website: https://www.spainculture.us/
   aliases: [Former Residence of the Ambassadors of Spain, Cultural Office of the Embassy of Spain]
 
+- id: wonderland-ballroom
+  name: The Wonderland Ballroom
+  kind: music
+  neighborhood: columbia-heights
+  address: 1101 Kenyon St NW, Washington, DC 20010
+  lat: 38.9296
+  lon: -77.0279
+  website: http://www.thewonderlandballroom.com/
+
 - id: suns-cinema
   name: Suns Cinema
   kind: cinema
   neighborhood: mount-pleasant
-  address: '3107 Mt Pleasant St NW, Washington, DC 20010'
+  address: 3107 Mt Pleasant St NW, Washington, DC 20010
   lat: 38.92897
   lon: -77.03721
   website: https://sunscinema.com/
@@ -1040,7 +1128,7 @@
   name: Dance Loft on 14
   kind: theater
   neighborhood: petworth
-  address: '4618 14th St NW, Washington, DC 20011'
+  address: 4618 14th St NW, Washington, DC 20011
   lat: 38.94674
   lon: -77.03299
   website: https://www.danceloft14.org/
@@ -1050,7 +1138,7 @@
   name: President Lincoln's Cottage
   kind: museum
   neighborhood: petworth
-  address: '140 Rock Creek Church Rd NW, Washington, DC 20011'
+  address: 140 Rock Creek Church Rd NW, Washington, DC 20011
   lat: 38.9417
   lon: -77.01177
   website: https://www.lincolncottage.org/
@@ -1060,7 +1148,7 @@
   name: Rhizome DC
   kind: arts-center
   neighborhood: takoma-dc
-  address: '6950 Maple St NW, Washington, DC 20012'
+  address: 6950 Maple St NW, Washington, DC 20012
   lat: 38.9755
   lon: -77.0154
   website: https://www.rhizomedc.org/
@@ -1071,18 +1159,27 @@
   name: Takoma Station Tavern
   kind: music
   neighborhood: takoma-dc
-  address: '6914 4th St NW, Washington, DC 20012'
+  address: 6914 4th St NW, Washington, DC 20012
   lat: 38.9742
   lon: -77.01833
   website: https://takomastation.com/
   aliases: [Takoma Station]
   tags: [jazz]
 
+- id: busboys-and-poets-takoma
+  name: Busboys and Poets Takoma
+  kind: talks
+  neighborhood: takoma-dc
+  address: 235 Carroll St NW, Washington, DC 20012
+  lat: 38.9754
+  lon: -77.0157
+  website: https://www.busboysandpoets.com/
+
 - id: dance-place
   name: Dance Place
   kind: theater
   neighborhood: brookland
-  address: '3225 8th St NE, Washington, DC 20017'
+  address: 3225 8th St NE, Washington, DC 20017
   lat: 38.93036
   lon: -76.99456
   website: https://www.danceplace.org/
@@ -1093,7 +1190,7 @@
   name: Alamo Drafthouse DC Bryant Street
   kind: cinema
   neighborhood: brookland
-  address: '630 Rhode Island Ave NE, Washington, DC 20002'
+  address: 630 Rhode Island Ave NE, Washington, DC 20002
   lat: 38.92218
   lon: -76.99775
   website: https://drafthouse.com/dc-metro-area/theater/dc-bryant-street
@@ -1103,17 +1200,26 @@
   name: Hartke Theatre
   kind: theater
   neighborhood: brookland
-  address: '3801 Harewood Rd NE, Washington, DC 20017'
+  address: 3801 Harewood Rd NE, Washington, DC 20017
   lat: 38.9378
   lon: -77.0022
   website: https://drama.catholic.edu/
   aliases: [Catholic University Hartke Theatre, Callan Theatre]
 
+- id: busboys-and-poets-brookland
+  name: Busboys and Poets Brookland
+  kind: talks
+  neighborhood: brookland
+  address: 625 Monroe St NE, Washington, DC 20017
+  lat: 38.9322
+  lon: -76.9975
+  website: https://www.busboysandpoets.com/
+
 - id: songbyrd-music-house
   name: Songbyrd Music House
   kind: music
   neighborhood: noma-union-market
-  address: '540 Penn St NE, Washington, DC 20002'
+  address: 540 Penn St NE, Washington, DC 20002
   lat: 38.9102
   lon: -76.99643
   website: https://songbyrddc.com/
@@ -1123,7 +1229,7 @@
   name: Angelika Pop-Up at Union Market
   kind: cinema
   neighborhood: noma-union-market
-  address: '550 Penn St NE, Washington, DC 20002'
+  address: 550 Penn St NE, Washington, DC 20002
   lat: 38.91017
   lon: -76.9961
   website: https://angelikafilmcenter.com/popup
@@ -1133,7 +1239,7 @@
   name: Politics and Prose at Union Market
   kind: talks
   neighborhood: noma-union-market
-  address: '1324 4th St NE, Washington, DC 20002'
+  address: 1324 4th St NE, Washington, DC 20002
   lat: 38.9092
   lon: -76.9996
   website: https://politics-prose.com/
@@ -1144,7 +1250,7 @@
   name: National Postal Museum
   kind: museum
   neighborhood: noma-union-market
-  address: '2 Massachusetts Ave NE, Washington, DC 20002'
+  address: 2 Massachusetts Ave NE, Washington, DC 20002
   lat: 38.89815
   lon: -77.00819
   website: https://postalmuseum.si.edu/
@@ -1154,17 +1260,37 @@
   name: Linda K. Jordan Gallery
   kind: gallery
   neighborhood: noma-union-market
-  address: '800 Florida Ave NE, Washington, DC 20002'
+  address: 800 Florida Ave NE, Washington, DC 20002
   lat: 38.90578
   lon: -76.99493
   website: https://gallaudet.edu/art-and-media-design/linda-k-jordan-gallery
   aliases: [Washburn Arts Center, Gallaudet University Jordan Gallery]
 
+- id: byrdland
+  name: Byrdland Records
+  kind: music
+  neighborhood: noma-union-market
+  address: 1264 5th St NE, Washington, DC 20002
+  lat: 38.90804
+  lon: -76.99894
+  website: https://dice.fm/venue/byrdland-wo3n
+  aliases: [Byrdland]
+
+- id: pocket
+  name: The Pocket
+  kind: music
+  neighborhood: noma-union-market
+  address: 1508 North Capitol St NW, Washington, DC 20002
+  lat: 38.9102
+  lon: -77.0093
+  website: https://thepocket.7drumcity.com/
+  aliases: [The Pocket at 7DrumCity, 7DrumCity]
+
 - id: echostage
   name: Echostage
   kind: music
   neighborhood: ivy-city
-  address: '2135 Queens Chapel Rd NE, Washington, DC 20018'
+  address: 2135 Queens Chapel Rd NE, Washington, DC 20018
   lat: 38.91991
   lon: -76.9724
   website: https://echostage.com/
@@ -1176,7 +1302,7 @@
   name: Culture DC
   kind: music
   neighborhood: ivy-city
-  address: '2006 Fenwick St NE, Washington, DC 20002'
+  address: 2006 Fenwick St NE, Washington, DC 20002
   lat: 38.9152
   lon: -76.9862
   website: https://www.culturedc.com/
@@ -1187,7 +1313,7 @@
   name: BERHTA
   kind: music
   neighborhood: ivy-city
-  address: '1237 W St NE, Washington, DC 20018'
+  address: 1237 W St NE, Washington, DC 20018
   lat: 38.91911
   lon: -76.98766
   website: https://dice.fm/venue/berhta-8emn5
@@ -1198,17 +1324,26 @@
   name: Atlas Performing Arts Center
   kind: arts-center
   neighborhood: h-street
-  address: '1333 H St NE, Washington, DC 20002'
+  address: 1333 H St NE, Washington, DC 20002
   lat: 38.89998
   lon: -76.98722
   website: https://www.atlasarts.org/
-  aliases: [The Atlas, Lang Theatre, Sprenger Theatre, Mosaic Theater Company]
+  aliases:
+    [
+      The Atlas,
+      Lang Theatre,
+      Sprenger Theatre,
+      Mosaic Theater Company,
+      Atlas Arts Center,
+      Mosaic Theater Company of DC,
+      Mosaic Theater,
+    ]
 
 - id: pie-shop
   name: Pie Shop
   kind: music
   neighborhood: h-street
-  address: '1339 H St NE, Washington, DC 20002'
+  address: 1339 H St NE, Washington, DC 20002
   lat: 38.89993
   lon: -76.98692
   website: https://www.pieshopdc.com/
@@ -1218,7 +1353,7 @@
   name: Solid State Books
   kind: talks
   neighborhood: h-street
-  address: '600 H St NE, Washington, DC 20002'
+  address: 600 H St NE, Washington, DC 20002
   lat: 38.9004
   lon: -76.99815
   website: https://www.solidstatebooksdc.com/
@@ -1229,7 +1364,7 @@
   name: Library of Congress
   kind: talks
   neighborhood: capitol-hill
-  address: '10 1st St SE, Washington, DC 20540'
+  address: 10 1st St SE, Washington, DC 20540
   lat: 38.88867
   lon: -77.00512
   website: https://www.loc.gov/
@@ -1247,7 +1382,7 @@
   name: Folger Shakespeare Library
   kind: theater
   neighborhood: capitol-hill
-  address: '201 East Capitol St SE, Washington, DC 20003'
+  address: 201 East Capitol St SE, Washington, DC 20003
   lat: 38.88944
   lon: -77.00277
   website: https://www.folger.edu/
@@ -1257,7 +1392,7 @@
   name: Hill Center
   kind: arts-center
   neighborhood: capitol-hill
-  address: '921 Pennsylvania Ave SE, Washington, DC 20003'
+  address: 921 Pennsylvania Ave SE, Washington, DC 20003
   lat: 38.88299
   lon: -76.99314
   website: https://www.hillcenterdc.org/
@@ -1267,7 +1402,7 @@
   name: Miracle Theatre
   kind: arts-center
   neighborhood: capitol-hill
-  address: '535 8th St SE, Washington, DC 20003'
+  address: 535 8th St SE, Washington, DC 20003
   lat: 38.88172
   lon: -76.99535
   website: https://themiracletheatre.com/
@@ -1277,7 +1412,7 @@
   name: Capitol Hill Arts Workshop
   kind: arts-center
   neighborhood: capitol-hill
-  address: '545 7th St SE, Washington, DC 20003'
+  address: 545 7th St SE, Washington, DC 20003
   lat: 38.8815
   lon: -76.9964
   website: https://chaw.org/
@@ -1287,7 +1422,7 @@
   name: East City Bookshop
   kind: talks
   neighborhood: capitol-hill
-  address: '645 Pennsylvania Ave SE, Washington, DC 20003'
+  address: 645 Pennsylvania Ave SE, Washington, DC 20003
   lat: 38.88462
   lon: -76.9969
   website: https://www.eastcitybookshop.com/
@@ -1298,7 +1433,7 @@
   name: Mr. Henry's
   kind: music
   neighborhood: capitol-hill
-  address: '601 Pennsylvania Ave SE, Washington, DC 20003'
+  address: 601 Pennsylvania Ave SE, Washington, DC 20003
   lat: 38.88515
   lon: -76.99828
   website: https://mrhenrysdc.com/
@@ -1309,7 +1444,7 @@
   name: Capital Turnaround
   kind: music
   neighborhood: navy-yard
-  address: '770 M St SE, Washington, DC 20003'
+  address: 770 M St SE, Washington, DC 20003
   lat: 38.87701
   lon: -76.99558
   website: https://capitalturnaround.com/
@@ -1319,7 +1454,7 @@
   name: Nationals Park
   kind: music
   neighborhood: navy-yard
-  address: '1500 South Capitol St SE, Washington, DC 20003'
+  address: 1500 South Capitol St SE, Washington, DC 20003
   lat: 38.87242
   lon: -77.00772
   website: https://www.mlb.com/nationals/ballpark
@@ -1329,7 +1464,7 @@
   name: The Anthem
   kind: music
   neighborhood: the-wharf
-  address: '901 Wharf St SW, Washington, DC 20024'
+  address: 901 Wharf St SW, Washington, DC 20024
   lat: 38.87998
   lon: -77.02591
   website: https://theanthemdc.com/
@@ -1340,7 +1475,7 @@
   name: Union Stage
   kind: music
   neighborhood: the-wharf
-  address: '740 Water St SW, Washington, DC 20024'
+  address: 740 Water St SW, Washington, DC 20024
   lat: 38.8787
   lon: -77.02409
   website: https://www.unionstage.com/
@@ -1351,7 +1486,7 @@
   name: Pearl Street Warehouse
   kind: music
   neighborhood: the-wharf
-  address: '33 Pearl St SW, Washington, DC 20024'
+  address: 33 Pearl St SW, Washington, DC 20024
   lat: 38.87876
   lon: -77.02405
   website: https://pearlstreetwarehouse.com/
@@ -1361,7 +1496,7 @@
   name: Arena Stage
   kind: theater
   neighborhood: the-wharf
-  address: '1101 6th St SW, Washington, DC 20024'
+  address: 1101 6th St SW, Washington, DC 20024
   lat: 38.87713
   lon: -77.02036
   website: https://www.arenastage.org/
@@ -1378,7 +1513,7 @@
   name: Politics and Prose at The Wharf
   kind: talks
   neighborhood: the-wharf
-  address: '610 Water St SW, Washington, DC 20024'
+  address: 610 Water St SW, Washington, DC 20024
   lat: 38.877
   lon: -77.0222
   website: https://politics-prose.com/
@@ -1389,7 +1524,7 @@
   name: Rubell Museum DC
   kind: museum
   neighborhood: the-wharf
-  address: '65 I St SW, Washington, DC 20024'
+  address: 65 I St SW, Washington, DC 20024
   lat: 38.87948
   lon: -77.0114
   website: https://rubellmuseum.org/
@@ -1400,7 +1535,7 @@
   name: International Spy Museum
   kind: museum
   neighborhood: the-wharf
-  address: "700 L'Enfant Plaza SW, Washington, DC 20024"
+  address: 700 L'Enfant Plaza SW, Washington, DC 20024
   lat: 38.8839
   lon: -77.0255
   website: https://www.spymuseum.org/
@@ -1411,7 +1546,7 @@
   name: ARTECHOUSE DC
   kind: gallery
   neighborhood: the-wharf
-  address: '1238 Maryland Ave SW, Washington, DC 20024'
+  address: 1238 Maryland Ave SW, Washington, DC 20024
   lat: 38.8841
   lon: -77.0292
   website: https://www.artechouse.com/
@@ -1421,7 +1556,7 @@
   name: Museum of the Bible
   kind: museum
   neighborhood: the-wharf
-  address: '400 4th St SW, Washington, DC 20024'
+  address: 400 4th St SW, Washington, DC 20024
   lat: 38.88484
   lon: -77.01714
   website: https://www.museumofthebible.org/
@@ -1431,7 +1566,7 @@
   name: Westminster Presbyterian Church
   kind: music
   neighborhood: the-wharf
-  address: '400 I St SW, Washington, DC 20024'
+  address: 400 I St SW, Washington, DC 20024
   lat: 38.87903
   lon: -77.01821
   website: https://westminsterdc.org/
@@ -1442,7 +1577,7 @@
   name: Anacostia Community Museum
   kind: museum
   neighborhood: anacostia
-  address: '1901 Fort Pl SE, Washington, DC 20020'
+  address: 1901 Fort Pl SE, Washington, DC 20020
   lat: 38.85658
   lon: -76.97678
   website: https://anacostia.si.edu/
@@ -1452,7 +1587,7 @@
   name: Anacostia Arts Center
   kind: arts-center
   neighborhood: anacostia
-  address: '1231 Marion Barry Ave SE, Washington, DC 20020'
+  address: 1231 Marion Barry Ave SE, Washington, DC 20020
   lat: 38.86697
   lon: -76.98769
   website: https://www.anacostiaartscenter.com/
@@ -1462,7 +1597,7 @@
   name: Go-Go Museum & Café
   kind: museum
   neighborhood: anacostia
-  address: '1920 Martin Luther King Jr Ave SE, Washington, DC 20020'
+  address: 1920 Martin Luther King Jr Ave SE, Washington, DC 20020
   lat: 38.86694
   lon: -76.98859
   website: https://www.gogomuseumcafe.com/
@@ -1473,7 +1608,7 @@
   name: Busboys and Poets Anacostia
   kind: talks
   neighborhood: anacostia
-  address: '2004 Martin Luther King Jr Ave SE, Washington, DC 20020'
+  address: 2004 Martin Luther King Jr Ave SE, Washington, DC 20020
   lat: 38.86626
   lon: -76.98881
   website: https://www.busboysandpoets.com/
@@ -1483,17 +1618,26 @@
   name: THEARC Theater
   kind: arts-center
   neighborhood: congress-heights
-  address: '1901 Mississippi Ave SE, Washington, DC 20020'
+  address: 1901 Mississippi Ave SE, Washington, DC 20020
   lat: 38.84356
   lon: -76.97532
   website: https://www.thearcdc.org/
-  aliases: [THEARC, Town Hall Education Arts Recreation Campus, 'Phillips@THEARC']
+  aliases: [THEARC, Town Hall Education Arts Recreation Campus, Phillips@THEARC]
+
+- id: sycamore-and-oak
+  name: Sycamore & Oak
+  kind: arts-center
+  neighborhood: congress-heights
+  address: 1110 Oak Dr SE, Washington, DC 20032
+  lat: 38.8455
+  lon: -76.9915
+  website: https://www.sycamoreandoak.com/
 
 - id: dorothy-i-height-benning-library
   name: Dorothy I. Height/Benning Library
   kind: talks
   neighborhood: benning-deanwood
-  address: '3935 Benning Rd NE, Washington, DC 20019'
+  address: 3935 Benning Rd NE, Washington, DC 20019
   lat: 38.89419
   lon: -76.94777
   website: https://www.dclibrary.org/
@@ -1503,7 +1647,7 @@
   name: Washington National Cathedral
   kind: music
   neighborhood: cleveland-park
-  address: '3101 Wisconsin Ave NW, Washington, DC 20016'
+  address: 3101 Wisconsin Ave NW, Washington, DC 20016
   lat: 38.93052
   lon: -77.07088
   website: https://cathedral.org/
@@ -1513,17 +1657,27 @@
   name: Cleveland Park Library
   kind: talks
   neighborhood: cleveland-park
-  address: '3310 Connecticut Ave NW, Washington, DC 20008'
+  address: 3310 Connecticut Ave NW, Washington, DC 20008
   lat: 38.93382
   lon: -77.05784
   website: https://www.dclibrary.org/
   aliases: [Cleveland Park Neighborhood Library]
 
+- id: embassy-of-switzerland
+  name: Embassy of Switzerland
+  kind: arts-center
+  neighborhood: cleveland-park
+  address: 2900 Cathedral Ave NW, Washington, DC 20008
+  lat: 38.9287
+  lon: -77.0583
+  website: https://www.eventbrite.com/o/embassy-of-switzerland-in-the-usa-29752613551
+  aliases: [Swiss Embassy, Embassy of Switzerland in the United States of America]
+
 - id: hillwood-estate-museum-and-gardens
-  name: 'Hillwood Estate, Museum & Gardens'
+  name: Hillwood Estate, Museum & Gardens
   kind: museum
   neighborhood: van-ness
-  address: '4155 Linnean Ave NW, Washington, DC 20008'
+  address: 4155 Linnean Ave NW, Washington, DC 20008
   lat: 38.94364
   lon: -77.05262
   website: https://hillwoodmuseum.org/
@@ -1533,28 +1687,39 @@
   name: Austrian Cultural Forum Washington
   kind: talks
   neighborhood: van-ness
-  address: '3524 International Ct NW, Washington, DC 20008'
+  address: 3524 International Ct NW, Washington, DC 20008
   lat: 38.9454
   lon: -77.06932
   website: https://www.acfdc.org/
   aliases: [Embassy of Austria, ACF Washington]
 
+- id: embassy-of-the-netherlands
+  name: Embassy of the Netherlands
+  kind: arts-center
+  neighborhood: van-ness
+  address: 4200 Linnean Ave NW, Washington, DC 20008
+  lat: 38.9432
+  lon: -77.0567
+  website: https://www.eventbrite.com/o/embassy-of-the-kingdom-of-the-netherlands-32846230335
+  aliases: [Netherlands Embassy, Embassy of the Kingdom of the Netherlands]
+
 - id: politics-and-prose
   name: Politics and Prose
   kind: talks
   neighborhood: chevy-chase-dc
-  address: '5015 Connecticut Ave NW, Washington, DC 20008'
+  address: 5015 Connecticut Ave NW, Washington, DC 20008
   lat: 38.95547
   lon: -77.06965
   website: https://politics-prose.com/
-  aliases: [Politics & Prose, Politics and Prose Bookstore, Politics and Prose at Conn Ave, P&P]
+  aliases:
+    [Politics & Prose, Politics and Prose Bookstore, Politics and Prose at Conn Ave, P&P, Conn Ave]
   tags: [books]
 
 - id: comet-ping-pong
   name: Comet Ping Pong
   kind: music
   neighborhood: chevy-chase-dc
-  address: '5037 Connecticut Ave NW, Washington, DC 20008'
+  address: 5037 Connecticut Ave NW, Washington, DC 20008
   lat: 38.95595
   lon: -77.06997
   website: https://www.cometpingpong.com/
@@ -1564,7 +1729,7 @@
   name: Avalon Theatre
   kind: cinema
   neighborhood: chevy-chase-dc
-  address: '5612 Connecticut Ave NW, Washington, DC 20015'
+  address: 5612 Connecticut Ave NW, Washington, DC 20015
   lat: 38.96528
   lon: -77.0763
   website: https://www.theavalon.org/
@@ -1574,7 +1739,7 @@
   name: American University Museum at the Katzen Arts Center
   kind: museum
   neighborhood: tenleytown
-  address: '4400 Massachusetts Ave NW, Washington, DC 20016'
+  address: 4400 Massachusetts Ave NW, Washington, DC 20016
   lat: 38.93909
   lon: -77.08842
   website: https://www.american.edu/cas/museum
@@ -1584,7 +1749,7 @@
   name: Greenberg Theatre
   kind: theater
   neighborhood: tenleytown
-  address: '4200 Wisconsin Ave NW, Washington, DC 20016'
+  address: 4200 Wisconsin Ave NW, Washington, DC 20016
   lat: 38.94357
   lon: -77.07781
   website: https://www.american.edu/arts
@@ -1594,7 +1759,7 @@
   name: The Kreeger Museum
   kind: museum
   neighborhood: palisades
-  address: '2401 Foxhall Rd NW, Washington, DC 20007'
+  address: 2401 Foxhall Rd NW, Washington, DC 20007
   lat: 38.92191
   lon: -77.08878
   website: https://www.kreegermuseum.org/
@@ -1604,7 +1769,7 @@
   name: Palisades Hub
   kind: music
   neighborhood: palisades
-  address: '5200 Cathedral Ave NW, Washington, DC 20016'
+  address: 5200 Cathedral Ave NW, Washington, DC 20016
   lat: 38.92996
   lon: -77.10583
   website: https://www.palisadeshub.org/
@@ -1614,7 +1779,7 @@
   name: Torpedo Factory Art Center
   kind: gallery
   neighborhood: old-town-alexandria
-  address: '105 N Union St, Alexandria, VA 22314'
+  address: 105 N Union St, Alexandria, VA 22314
   lat: 38.80481
   lon: -77.03982
   website: https://torpedofactory.org/
@@ -1624,7 +1789,7 @@
   name: The Athenaeum
   kind: gallery
   neighborhood: old-town-alexandria
-  address: '201 Prince St, Alexandria, VA 22314'
+  address: 201 Prince St, Alexandria, VA 22314
   lat: 38.80335
   lon: -77.04183
   website: https://www.nvfaa.org/
@@ -1634,7 +1799,7 @@
   name: Alexandria History Museum at The Lyceum
   kind: museum
   neighborhood: old-town-alexandria
-  address: '201 S Washington St, Alexandria, VA 22314'
+  address: 201 S Washington St, Alexandria, VA 22314
   lat: 38.80393
   lon: -77.0473
   website: https://www.alexandriava.gov/Lyceum
@@ -1644,7 +1809,7 @@
   name: Alexandria Black History Museum
   kind: museum
   neighborhood: old-town-alexandria
-  address: '902 Wythe St, Alexandria, VA 22314'
+  address: 902 Wythe St, Alexandria, VA 22314
   lat: 38.81209
   lon: -77.04789
   website: https://www.alexandriava.gov/BlackHistory
@@ -1654,7 +1819,7 @@
   name: The Little Theatre of Alexandria
   kind: theater
   neighborhood: old-town-alexandria
-  address: '600 Wolfe St, Alexandria, VA 22314'
+  address: 600 Wolfe St, Alexandria, VA 22314
   lat: 38.8012
   lon: -77.0468
   website: https://www.thelittletheatre.com/
@@ -1664,7 +1829,7 @@
   name: George Washington Masonic National Memorial
   kind: museum
   neighborhood: old-town-alexandria
-  address: '101 Callahan Dr, Alexandria, VA 22301'
+  address: 101 Callahan Dr, Alexandria, VA 22301
   lat: 38.8075
   lon: -77.066
   website: https://gwmemorial.org/
@@ -1674,7 +1839,7 @@
   name: Old Town Books
   kind: talks
   neighborhood: old-town-alexandria
-  address: '130 S Royal St, Alexandria, VA 22314'
+  address: 130 S Royal St, Alexandria, VA 22314
   lat: 38.8038
   lon: -77.0437
   website: https://www.oldtownbooks.com/
@@ -1684,7 +1849,7 @@
   name: Galactic Panther
   kind: gallery
   neighborhood: old-town-alexandria
-  address: '1303 King St, Alexandria, VA 22314'
+  address: 1303 King St, Alexandria, VA 22314
   lat: 38.806
   lon: -77.0538
   website: https://www.galacticpanther.com/
@@ -1694,17 +1859,57 @@
   name: AMC Hoffman Center 22
   kind: cinema
   neighborhood: old-town-alexandria
-  address: '206 Swamp Fox Rd, Alexandria, VA 22314'
+  address: 206 Swamp Fox Rd, Alexandria, VA 22314
   lat: 38.80237
   lon: -77.07047
   website: https://www.amctheatres.com/movie-theatres/washington-d-c/amc-hoffman-center-22
   aliases: [AMC Hoffman]
 
+- id: laportas
+  name: Laporta's
+  kind: music
+  neighborhood: old-town-alexandria
+  address: 1600 Duke St, Alexandria, VA 22314
+  lat: 38.80384
+  lon: -77.05829
+  website: https://www.capitalbop.com/
+  aliases: [Laporta's Restaurant]
+  tags: [jazz]
+
+- id: principle-gallery
+  name: Principle Gallery
+  kind: gallery
+  neighborhood: old-town-alexandria
+  address: 208 King St, Alexandria, VA 22314
+  lat: 38.8042
+  lon: -77.0416
+  website: https://www.principlegallery.com/
+
+- id: christ-church-alexandria
+  name: Christ Church Alexandria
+  kind: music
+  neighborhood: old-town-alexandria
+  address: 118 N Washington St, Alexandria, VA 22314
+  lat: 38.8063
+  lon: -77.0475
+  website: https://www.historicchristchurch.org/
+  aliases: [Historic Christ Church]
+  tags: [classical]
+
+- id: lloyd-house
+  name: Lloyd House
+  kind: talks
+  neighborhood: old-town-alexandria
+  address: 220 N Washington St, Alexandria, VA 22314
+  lat: 38.8074
+  lon: -77.0468
+  website: https://www.alexandriava.gov/Historic
+
 - id: birchmere
   name: The Birchmere
   kind: music
   neighborhood: del-ray
-  address: '3701 Mount Vernon Ave, Alexandria, VA 22305'
+  address: 3701 Mount Vernon Ave, Alexandria, VA 22305
   lat: 38.84015
   lon: -77.06106
   website: https://www.birchmere.com/
@@ -1715,7 +1920,7 @@
   name: Del Ray Artisans
   kind: gallery
   neighborhood: del-ray
-  address: '2704 Mount Vernon Ave, Alexandria, VA 22301'
+  address: 2704 Mount Vernon Ave, Alexandria, VA 22301
   lat: 38.8302
   lon: -77.0592
   website: https://delrayartisans.org/
@@ -1725,7 +1930,7 @@
   name: Rachel M. Schlesinger Concert Hall and Arts Center
   kind: music
   neighborhood: west-end-alexandria
-  address: '4915 East Campus Dr, Alexandria, VA 22311'
+  address: 4915 East Campus Dr, Alexandria, VA 22311
   lat: 38.84
   lon: -77.1125
   website: https://www.nvcc.edu/student-life/arts/schlesinger-center
@@ -1741,7 +1946,7 @@
   name: Beatley Central Library
   kind: talks
   neighborhood: west-end-alexandria
-  address: '5005 Duke St, Alexandria, VA 22304'
+  address: 5005 Duke St, Alexandria, VA 22304
   lat: 38.8138
   lon: -77.1167
   website: https://alexlibraryva.org/
@@ -1751,7 +1956,7 @@
   name: Galaxy Hut
   kind: music
   neighborhood: clarendon
-  address: '2711 Wilson Blvd, Arlington, VA 22201'
+  address: 2711 Wilson Blvd, Arlington, VA 22201
   lat: 38.8892
   lon: -77.0911
   website: https://www.galaxyhut.com/
@@ -1761,7 +1966,7 @@
   name: The Renegade
   kind: music
   neighborhood: clarendon
-  address: '3100 Clarendon Blvd, Arlington, VA 22201'
+  address: 3100 Clarendon Blvd, Arlington, VA 22201
   lat: 38.88644
   lon: -77.0953
   website: https://renegadeva.com/
@@ -1771,7 +1976,7 @@
   name: Museum of Contemporary Art Arlington
   kind: museum
   neighborhood: ballston
-  address: '3550 Wilson Blvd, Arlington, VA 22201'
+  address: 3550 Wilson Blvd, Arlington, VA 22201
   lat: 38.88212
   lon: -77.10164
   website: https://mocaarlington.org/
@@ -1782,7 +1987,7 @@
   name: Mason Exhibitions Arlington
   kind: gallery
   neighborhood: ballston
-  address: '3601 Fairfax Dr, Arlington, VA 22201'
+  address: 3601 Fairfax Dr, Arlington, VA 22201
   lat: 38.884
   lon: -77.1035
   website: https://www.masonexhibitions.org/
@@ -1792,7 +1997,7 @@
   name: Arlington Central Library
   kind: talks
   neighborhood: ballston
-  address: '1015 N Quincy St, Arlington, VA 22201'
+  address: 1015 N Quincy St, Arlington, VA 22201
   lat: 38.88376
   lon: -77.10728
   website: https://library.arlingtonva.us/
@@ -1802,7 +2007,7 @@
   name: Lubber Run Amphitheater
   kind: music
   neighborhood: ballston
-  address: '200 N Columbus St, Arlington, VA 22203'
+  address: 200 N Columbus St, Arlington, VA 22203
   lat: 38.87
   lon: -77.1175
   website: https://www.arlingtonva.us/
@@ -1812,7 +2017,7 @@
   name: Regal Ballston Quarter
   kind: cinema
   neighborhood: ballston
-  address: '671 N Glebe Rd, Arlington, VA 22203'
+  address: 671 N Glebe Rd, Arlington, VA 22203
   lat: 38.87848
   lon: -77.11187
   website: https://www.regmovies.com/theatres/regal-ballston-quarter-0296
@@ -1822,7 +2027,7 @@
   name: Alamo Drafthouse Crystal City
   kind: cinema
   neighborhood: crystal-city
-  address: '1660 Crystal Dr, Arlington, VA 22202'
+  address: 1660 Crystal Dr, Arlington, VA 22202
   lat: 38.85879
   lon: -77.04966
   website: https://drafthouse.com/dc-metro-area/theater/crystal-city
@@ -1832,7 +2037,7 @@
   name: Signature Theatre
   kind: theater
   neighborhood: shirlington
-  address: '4200 Campbell Ave, Arlington, VA 22206'
+  address: 4200 Campbell Ave, Arlington, VA 22206
   lat: 38.841
   lon: -77.09013
   website: https://www.sigtheatre.org/
@@ -1842,7 +2047,7 @@
   name: Busboys and Poets Shirlington
   kind: talks
   neighborhood: shirlington
-  address: '4251 Campbell Ave, Arlington, VA 22206'
+  address: 4251 Campbell Ave, Arlington, VA 22206
   lat: 38.8415
   lon: -77.0903
   website: https://www.busboysandpoets.com/
@@ -1852,17 +2057,24 @@
   name: Gunston Arts Center
   kind: theater
   neighborhood: shirlington
-  address: '2700 S Lang St, Arlington, VA 22206'
+  address: 2700 S Lang St, Arlington, VA 22206
   lat: 38.8478
   lon: -77.069
   website: https://www.arlingtonva.us/
-  aliases: [Gunston Theatre One, Gunston Theatre Two, 'Gunston Arts Center, Theater One']
+  aliases:
+    [
+      Gunston Theatre One,
+      Gunston Theatre Two,
+      'Gunston Arts Center, Theater One',
+      Avant Bard Theatre,
+      Avant Bard,
+    ]
 
 - id: arlington-cinema-and-drafthouse
   name: Arlington Cinema & Drafthouse
   kind: comedy
   neighborhood: columbia-pike
-  address: '2903 Columbia Pike, Arlington, VA 22204'
+  address: 2903 Columbia Pike, Arlington, VA 22204
   lat: 38.8624
   lon: -77.0864
   website: https://www.arlingtondrafthouse.com/
@@ -1872,7 +2084,7 @@
   name: Thomas Jefferson Community Theatre
   kind: theater
   neighborhood: columbia-pike
-  address: '125 S Old Glebe Rd, Arlington, VA 22204'
+  address: 125 S Old Glebe Rd, Arlington, VA 22204
   lat: 38.8695
   lon: -77.0965
   website: https://thearlingtonplayers.org/
@@ -1882,7 +2094,7 @@
   name: The State Theatre
   kind: music
   neighborhood: falls-church
-  address: '220 N Washington St, Falls Church, VA 22046'
+  address: 220 N Washington St, Falls Church, VA 22046
   lat: 38.88306
   lon: -77.16987
   website: https://www.thestatetheatre.com/
@@ -1893,7 +2105,7 @@
   name: Creative Cauldron
   kind: theater
   neighborhood: falls-church
-  address: '127 E Broad St, Falls Church, VA 22046'
+  address: 127 E Broad St, Falls Church, VA 22046
   lat: 38.882
   lon: -77.1702
   website: https://www.creativecauldron.org/
@@ -1903,7 +2115,7 @@
   name: Falls Church Arts
   kind: gallery
   neighborhood: falls-church
-  address: '700-B W Broad St, Falls Church, VA 22046'
+  address: 700-B W Broad St, Falls Church, VA 22046
   lat: 38.8877
   lon: -77.1811
   website: https://www.fallschurcharts.org/
@@ -1913,7 +2125,7 @@
   name: JV's Restaurant
   kind: music
   neighborhood: falls-church
-  address: '6666 Arlington Blvd, Falls Church, VA 22042'
+  address: 6666 Arlington Blvd, Falls Church, VA 22042
   lat: 38.869
   lon: -77.1748
   website: https://www.jvsrestaurant.com/
@@ -1923,7 +2135,7 @@
   name: One More Page Books
   kind: talks
   neighborhood: falls-church
-  address: '2200 N Westmoreland St, Arlington, VA 22213'
+  address: 2200 N Westmoreland St, Arlington, VA 22213
   lat: 38.8868
   lon: -77.163
   website: https://www.onemorepagebooks.com/
@@ -1934,7 +2146,7 @@
   name: Angelika Film Center Mosaic
   kind: cinema
   neighborhood: mosaic-merrifield
-  address: '2911 District Ave, Fairfax, VA 22031'
+  address: 2911 District Ave, Fairfax, VA 22031
   lat: 38.87188
   lon: -77.22949
   website: https://angelikafilmcenter.com/mosaic
@@ -1944,7 +2156,7 @@
   name: The Alden
   kind: theater
   neighborhood: mclean
-  address: '1234 Ingleside Ave, McLean, VA 22101'
+  address: 1234 Ingleside Ave, McLean, VA 22101
   lat: 38.941
   lon: -77.1838
   website: https://mcleancenter.org/
@@ -1954,7 +2166,7 @@
   name: McLean Project for the Arts
   kind: gallery
   neighborhood: mclean
-  address: '1234 Ingleside Ave, McLean, VA 22101'
+  address: 1234 Ingleside Ave, McLean, VA 22101
   lat: 38.941
   lon: -77.1838
   website: https://www.mpaart.org/
@@ -1964,7 +2176,7 @@
   name: Capital One Hall
   kind: music
   neighborhood: tysons
-  address: '7750 Capital One Tower Rd, Tysons, VA 22102'
+  address: 7750 Capital One Tower Rd, Tysons, VA 22102
   lat: 38.9255
   lon: -77.21128
   website: https://www.capitalonehall.com/
@@ -1972,20 +2184,30 @@
   externalIds: [KovZ917AJ17, KovZpZAJ6nlA]
 
 - id: 1st-stage
-  name: '1st Stage'
+  name: 1st Stage
   kind: theater
   neighborhood: tysons
-  address: '1524 Spring Hill Rd, Tysons, VA 22102'
+  address: 1524 Spring Hill Rd, Tysons, VA 22102
   lat: 38.9303
   lon: -77.2385
   website: https://1ststage.org/
-  aliases: [First Stage, '1st Stage Tysons']
+  aliases: [First Stage, 1st Stage Tysons]
+
+- id: starr-hill-tysons
+  name: Starr Hill Tysons
+  kind: music
+  neighborhood: tysons
+  address: 1805 Capital One Dr S, Tysons, VA 22102
+  lat: 38.9252
+  lon: -77.2112
+  website: https://www.starrhilltysons.com/
+  aliases: [Starr Hill Biergarten]
 
 - id: filene-center-at-wolf-trap
   name: Filene Center at Wolf Trap
   kind: music
   neighborhood: vienna
-  address: '1551 Trap Rd, Vienna, VA 22182'
+  address: 1551 Trap Rd, Vienna, VA 22182
   lat: 38.93646
   lon: -77.26448
   website: https://www.wolftrap.org/
@@ -2003,7 +2225,7 @@
   name: The Barns at Wolf Trap
   kind: music
   neighborhood: vienna
-  address: '1635 Trap Rd, Vienna, VA 22182'
+  address: 1635 Trap Rd, Vienna, VA 22182
   lat: 38.9354
   lon: -77.2721
   website: https://www.wolftrap.org/
@@ -2014,7 +2236,7 @@
   name: Jammin Java
   kind: music
   neighborhood: vienna
-  address: '227 Maple Ave E, Vienna, VA 22180'
+  address: 227 Maple Ave E, Vienna, VA 22180
   lat: 38.90422
   lon: -77.26104
   website: https://www.jamminjava.com/
@@ -2024,7 +2246,7 @@
   name: Bards Alley Bookshop
   kind: talks
   neighborhood: vienna
-  address: '110 Church St NW, Vienna, VA 22180'
+  address: 110 Church St NW, Vienna, VA 22180
   lat: 38.9025
   lon: -77.2665
   website: https://www.bardsalley.com/
@@ -2035,17 +2257,17 @@
   name: CenterStage at Reston Community Center
   kind: theater
   neighborhood: reston
-  address: '2310 Colts Neck Rd, Reston, VA 20191'
+  address: 2310 Colts Neck Rd, Reston, VA 20191
   lat: 38.9345
   lon: -77.3582
   website: https://restoncommunitycenter.com/
-  aliases: [Reston Community Center, RCC Hunters Woods, CenterStage, Reston Community Players]
+  aliases: [Reston Community Center, RCC Hunters Woods, Reston Community Players]
 
 - id: tephra-institute-of-contemporary-art
   name: Tephra Institute of Contemporary Art
   kind: gallery
   neighborhood: reston
-  address: '12001 Market St, Reston, VA 20190'
+  address: 12001 Market St, Reston, VA 20190
   lat: 38.9585
   lon: -77.3605
   website: https://www.tephraica.org/
@@ -2056,7 +2278,7 @@
   name: Reston Museum
   kind: museum
   neighborhood: reston
-  address: '1639 Washington Plaza N, Reston, VA 20190'
+  address: 1639 Washington Plaza N, Reston, VA 20190
   lat: 38.969
   lon: -77.3412
   website: https://www.restonmuseum.org/
@@ -2066,28 +2288,66 @@
   name: NextStop Theatre Company
   kind: theater
   neighborhood: herndon
-  address: '269 Sunset Park Dr, Herndon, VA 20170'
+  address: 269 Sunset Park Dr, Herndon, VA 20170
   lat: 38.9557
   lon: -77.3712
   website: https://www.nextstoptheatre.org/
-  aliases: [NextStop Theatre, Industrial Strength Theatre]
+  aliases: [NextStop Theatre, Industrial Strength Theatre, NextStop]
+
+- id: herndon-fortnightly-library
+  name: Herndon Fortnightly Library
+  kind: talks
+  neighborhood: herndon
+  address: 768 Center St, Herndon, VA 20170
+  lat: 38.97183
+  lon: -77.3871
+  website: https://www.fairfaxcounty.gov/library/
 
 - id: steven-f-udvar-hazy-center
   name: Steven F. Udvar-Hazy Center
   kind: museum
   neighborhood: chantilly
-  address: '14390 Air and Space Museum Pkwy, Chantilly, VA 20151'
+  address: 14390 Air and Space Museum Pkwy, Chantilly, VA 20151
   lat: 38.91084
   lon: -77.44446
   website: https://airandspace.si.edu/visit/udvar-hazy-center
   aliases: [Udvar-Hazy Center, Airbus IMAX Theater]
   tags: [aviation, space]
 
+- id: bourbon-boulevard
+  name: Bourbon Boulevard
+  kind: music
+  neighborhood: chantilly
+  address: 4301 Chantilly Shopping Center, Chantilly, VA 20151
+  lat: 38.88679
+  lon: -77.44228
+  website: https://www.capitalbop.com/
+  aliases: [Bourbon Boulevard Steakhouse]
+  tags: [jazz]
+
+- id: gum-spring-library
+  name: Gum Spring Library
+  kind: talks
+  neighborhood: chantilly
+  address: 24600 Millstream Dr, Stone Ridge, VA 20105
+  lat: 38.93774
+  lon: -77.5458
+  website: https://library.loudoun.gov/
+
+- id: centreville-regional-library
+  name: Centreville Regional Library
+  kind: talks
+  neighborhood: chantilly
+  address: 14200 St Germain Dr, Centreville, VA 20121
+  lat: 38.83746
+  lon: -77.44086
+  website: https://www.fairfaxcounty.gov/library/
+
 - id: center-for-the-arts-at-george-mason-university
   name: Center for the Arts at George Mason University
   kind: arts-center
   neighborhood: fairfax
-  address: '4373 Mason Pond Dr, Fairfax, VA 22030'
+  address: 4373 Mason Pond Dr, Fairfax, VA 22030
   lat: 38.8304
   lon: -77.3095
   website: https://cfa.gmu.edu/
@@ -2102,7 +2362,7 @@
   name: EagleBank Arena
   kind: music
   neighborhood: fairfax
-  address: '4500 Patriot Cir, Fairfax, VA 22030'
+  address: 4500 Patriot Cir, Fairfax, VA 22030
   lat: 38.8269
   lon: -77.3095
   website: https://www.eaglebankarena.com/
@@ -2113,7 +2373,7 @@
   name: Gillespie Gallery of Art
   kind: gallery
   neighborhood: fairfax
-  address: '4400 University Dr, Fairfax, VA 22030'
+  address: 4400 University Dr, Fairfax, VA 22030
   lat: 38.8279
   lon: -77.3058
   website: https://www.masonexhibitions.org/
@@ -2123,17 +2383,26 @@
   name: Cinema Arts Theatre
   kind: cinema
   neighborhood: fairfax
-  address: '9650 Main St, Fairfax, VA 22031'
+  address: 9650 Main St, Fairfax, VA 22031
   lat: 38.8437
   lon: -77.275
   website: https://www.cinemaartstheatre.com/
   aliases: [Cinema Arts Fairfax]
 
+- id: city-of-fairfax-regional-library
+  name: City of Fairfax Regional Library
+  kind: talks
+  neighborhood: fairfax
+  address: 10360 North St, Fairfax, VA 22030
+  lat: 38.84696
+  lon: -77.30372
+  website: https://www.fairfaxcounty.gov/library/
+
 - id: workhouse-arts-center
   name: Workhouse Arts Center
   kind: arts-center
   neighborhood: lorton
-  address: '9518 Workhouse Way, Lorton, VA 22079'
+  address: 9518 Workhouse Way, Lorton, VA 22079
   lat: 38.6977
   lon: -77.2548
   website: https://www.workhousearts.org/
@@ -2143,27 +2412,41 @@
   name: George Washington's Mount Vernon
   kind: museum
   neighborhood: mount-vernon
-  address: '3200 Mount Vernon Memorial Hwy, Mount Vernon, VA 22121'
+  address: 3200 Mount Vernon Memorial Hwy, Mount Vernon, VA 22121
   lat: 38.7105
   lon: -77.0875
   website: https://www.mountvernon.org/
-  aliases: [Mount Vernon Estate, George Washington Presidential Library]
+  aliases:
+    [
+      Mount Vernon Estate,
+      George Washington Presidential Library,
+      George Washington's Mount Vernon Estate,
+    ]
 
 - id: woodlawn-and-pope-leighey-house
   name: Woodlawn & Pope-Leighey House
   kind: museum
   neighborhood: mount-vernon
-  address: '9000 Richmond Hwy, Alexandria, VA 22309'
+  address: 9000 Richmond Hwy, Alexandria, VA 22309
   lat: 38.7177
   lon: -77.1368
   website: https://www.woodlawnpopeleighey.org/
   aliases: [Pope-Leighey House, Woodlawn & Frank Lloyd Wright's Pope-Leighey House]
 
+- id: sherwood-regional-library
+  name: Sherwood Regional Library
+  kind: talks
+  neighborhood: mount-vernon
+  address: 2501 Sherwood Hall Ln, Alexandria, VA 22306
+  lat: 38.74346
+  lon: -77.07487
+  website: https://www.fairfaxcounty.gov/library/
+
 - id: tally-ho-theater
   name: Tally Ho Theater
   kind: music
   neighborhood: leesburg
-  address: '19 W Market St, Leesburg, VA 20176'
+  address: 19 W Market St, Leesburg, VA 20176
   lat: 39.1157
   lon: -77.5656
   website: https://tallyhotheater.com/
@@ -2174,27 +2457,72 @@
   name: Loudoun Museum
   kind: museum
   neighborhood: leesburg
-  address: '16 Loudoun St SW, Leesburg, VA 20175'
+  address: 16 Loudoun St SW, Leesburg, VA 20175
   lat: 39.11434
   lon: -77.5651
   website: https://www.loudounmuseum.org/
   aliases: [The Loudoun Museum]
 
+- id: rust-library
+  name: Rust Library
+  kind: talks
+  neighborhood: leesburg
+  address: 380 Old Waterford Rd NW, Leesburg, VA 20176
+  lat: 39.12356
+  lon: -77.56772
+  website: https://library.loudoun.gov/
+
 - id: alamo-drafthouse-one-loudoun
   name: Alamo Drafthouse One Loudoun
   kind: cinema
   neighborhood: ashburn
-  address: '20575 Easthampton Plaza, Ashburn, VA 20147'
+  address: 20575 Easthampton Plaza, Ashburn, VA 20147
   lat: 39.0528
   lon: -77.4545
   website: https://drafthouse.com/
   aliases: [Alamo One Loudoun, Alamo Drafthouse Loudoun]
 
+- id: ashburn-library
+  name: Ashburn Library
+  kind: talks
+  neighborhood: ashburn
+  address: 43316 Hay Rd, Ashburn, VA 20147
+  lat: 39.04536
+  lon: -77.50298
+  website: https://library.loudoun.gov/
+
+- id: brambleton-library
+  name: Brambleton Library
+  kind: talks
+  neighborhood: ashburn
+  address: 22850 Brambleton Plaza, Brambleton, VA 20148
+  lat: 38.98488
+  lon: -77.53635
+  website: https://library.loudoun.gov/
+
+- id: cascades-library
+  name: Cascades Library
+  kind: talks
+  neighborhood: ashburn
+  address: 21030 Whitfield Pl, Potomac Falls, VA 20165
+  lat: 39.03323
+  lon: -77.3948
+  website: https://library.loudoun.gov/
+
+- id: sterling-library
+  name: Sterling Library
+  kind: talks
+  neighborhood: ashburn
+  address: 22330 S Sterling Blvd, Sterling, VA 20164
+  lat: 38.99783
+  lon: -77.40676
+  website: https://library.loudoun.gov/
+
 - id: franklin-park-arts-center
   name: Franklin Park Arts Center
   kind: arts-center
   neighborhood: western-loudoun
-  address: '36441 Blueridge View Ln, Purcellville, VA 20132'
+  address: 36441 Blueridge View Ln, Purcellville, VA 20132
   lat: 39.131
   lon: -77.746
   website: https://www.franklinparkartscenter.org/
@@ -2204,7 +2532,7 @@
   name: National Sporting Library & Museum
   kind: museum
   neighborhood: western-loudoun
-  address: '102 The Plains Rd, Middleburg, VA 20117'
+  address: 102 The Plains Rd, Middleburg, VA 20117
   lat: 38.9668
   lon: -77.739
   website: https://nationalsporting.org/
@@ -2214,7 +2542,7 @@
   name: Hylton Performing Arts Center
   kind: arts-center
   neighborhood: manassas
-  address: '10960 George Mason Cir, Manassas, VA 20110'
+  address: 10960 George Mason Cir, Manassas, VA 20110
   lat: 38.75934
   lon: -77.52452
   website: https://hyltoncenter.org/
@@ -2224,7 +2552,7 @@
   name: ARTfactory
   kind: arts-center
   neighborhood: manassas
-  address: '9419 Battle St, Manassas, VA 20110'
+  address: 9419 Battle St, Manassas, VA 20110
   lat: 38.7503
   lon: -77.4723
   website: https://www.virginiaartfactory.org/
@@ -2234,7 +2562,7 @@
   name: Manassas Museum
   kind: museum
   neighborhood: manassas
-  address: '9101 Prince William St, Manassas, VA 20110'
+  address: 9101 Prince William St, Manassas, VA 20110
   lat: 38.74948
   lon: -77.47222
   website: https://www.manassasva.gov/
@@ -2244,7 +2572,7 @@
   name: Jiffy Lube Live
   kind: music
   neighborhood: manassas
-  address: '7800 Cellar Door Dr, Bristow, VA 20136'
+  address: 7800 Cellar Door Dr, Bristow, VA 20136
   lat: 38.78612
   lon: -77.58778
   website: https://www.jiffylubelive.com/
@@ -2255,7 +2583,7 @@
   name: National Museum of the Marine Corps
   kind: museum
   neighborhood: woodbridge-quantico
-  address: '1775 Semper Fidelis Way, Triangle, VA 22172'
+  address: 1775 Semper Fidelis Way, Triangle, VA 22172
   lat: 38.5434
   lon: -77.34217
   website: https://www.usmcmuseum.com/
@@ -2265,7 +2593,7 @@
   name: AFI Silver Theatre and Cultural Center
   kind: cinema
   neighborhood: silver-spring
-  address: '8633 Colesville Rd, Silver Spring, MD 20910'
+  address: 8633 Colesville Rd, Silver Spring, MD 20910
   lat: 38.99659
   lon: -77.0272
   website: https://silver.afi.com/
@@ -2275,7 +2603,7 @@
   name: The Fillmore Silver Spring
   kind: music
   neighborhood: silver-spring
-  address: '8656 Colesville Rd, Silver Spring, MD 20910'
+  address: 8656 Colesville Rd, Silver Spring, MD 20910
   lat: 38.99745
   lon: -77.02758
   website: https://www.fillmoresilverspring.com/
@@ -2286,7 +2614,7 @@
   name: Silver Spring Black Box Theatre
   kind: theater
   neighborhood: silver-spring
-  address: '8641 Colesville Rd, Silver Spring, MD 20910'
+  address: 8641 Colesville Rd, Silver Spring, MD 20910
   lat: 38.9969
   lon: -77.0271
   website: https://silverspringblackbox.org/
@@ -2296,7 +2624,7 @@
   name: Montgomery College Cultural Arts Center
   kind: arts-center
   neighborhood: silver-spring
-  address: '7995 Georgia Ave, Silver Spring, MD 20910'
+  address: 7995 Georgia Ave, Silver Spring, MD 20910
   lat: 38.9867
   lon: -77.0263
   website: https://mcblogs.montgomerycollege.edu/cac
@@ -2306,7 +2634,7 @@
   name: King Street Gallery
   kind: gallery
   neighborhood: silver-spring
-  address: '930 King St, Silver Spring, MD 20910'
+  address: 930 King St, Silver Spring, MD 20910
   lat: 38.9858
   lon: -77.0253
   website: https://www.montgomerycollege.edu/academics/departments/visual-performing-arts-tpss/gallery-performance-studio-spaces.html
@@ -2316,7 +2644,7 @@
   name: Silver Spring Library
   kind: talks
   neighborhood: silver-spring
-  address: '900 Wayne Ave, Silver Spring, MD 20910'
+  address: 900 Wayne Ave, Silver Spring, MD 20910
   lat: 38.995
   lon: -77.0245
   website: https://www.montgomerycountymd.gov/library
@@ -2326,7 +2654,7 @@
   name: Regal Majestic
   kind: cinema
   neighborhood: silver-spring
-  address: '900 Ellsworth Dr, Silver Spring, MD 20910'
+  address: 900 Ellsworth Dr, Silver Spring, MD 20910
   lat: 38.99655
   lon: -77.0254
   website: https://www.regmovies.com/theatres/regal-majestic-1862
@@ -2336,17 +2664,27 @@
   name: National Museum of Health and Medicine
   kind: museum
   neighborhood: silver-spring
-  address: '2500 Linden Ln, Silver Spring, MD 20910'
+  address: 2500 Linden Ln, Silver Spring, MD 20910
   lat: 39.0096
   lon: -77.05252
   website: https://medicalmuseum.health.mil/
   aliases: [NMHM, Medical Museum]
 
+- id: quarry-house-tavern
+  name: Quarry House Tavern
+  kind: music
+  neighborhood: silver-spring
+  address: 8401 Georgia Ave, Silver Spring, MD 20910
+  lat: 38.9941
+  lon: -77.0263
+  website: https://www.quarryhousetavern.com/
+  aliases: [Quarry House]
+
 - id: takoma-park-community-center
   name: Takoma Park Community Center
   kind: arts-center
   neighborhood: takoma-park
-  address: '7500 Maple Ave, Takoma Park, MD 20912'
+  address: 7500 Maple Ave, Takoma Park, MD 20912
   lat: 38.9812
   lon: -77.0103
   website: https://takomaparkmd.gov/
@@ -2356,7 +2694,7 @@
   name: People's Book
   kind: talks
   neighborhood: takoma-park
-  address: '7014-A Westmoreland Ave, Takoma Park, MD 20912'
+  address: 7014-A Westmoreland Ave, Takoma Park, MD 20912
   lat: 38.9746
   lon: -77.0112
   website: https://peoplesbooktakoma.com/
@@ -2367,7 +2705,7 @@
   name: Round House Theatre
   kind: theater
   neighborhood: bethesda
-  address: '4545 East-West Hwy, Bethesda, MD 20814'
+  address: 4545 East-West Hwy, Bethesda, MD 20814
   lat: 38.985
   lon: -77.0927
   website: https://www.roundhousetheatre.org/
@@ -2377,7 +2715,7 @@
   name: Imagination Stage
   kind: theater
   neighborhood: bethesda
-  address: '4908 Auburn Ave, Bethesda, MD 20814'
+  address: 4908 Auburn Ave, Bethesda, MD 20814
   lat: 38.98964
   lon: -77.09946
   website: https://imaginationstage.org/
@@ -2388,7 +2726,7 @@
   name: Bethesda Theater
   kind: music
   neighborhood: bethesda
-  address: '7719 Wisconsin Ave, Bethesda, MD 20814'
+  address: 7719 Wisconsin Ave, Bethesda, MD 20814
   lat: 38.98727
   lon: -77.09444
   website: https://www.bethesdatheater.com/
@@ -2398,7 +2736,7 @@
   name: The Writer's Center
   kind: talks
   neighborhood: bethesda
-  address: '4508 Walsh St, Bethesda, MD 20815'
+  address: 4508 Walsh St, Bethesda, MD 20815
   lat: 38.9793
   lon: -77.0899
   website: https://writer.org/
@@ -2408,7 +2746,7 @@
   name: Landmark Bethesda Row Cinema
   kind: cinema
   neighborhood: bethesda
-  address: '7235 Woodmont Ave, Bethesda, MD 20814'
+  address: 7235 Woodmont Ave, Bethesda, MD 20814
   lat: 38.9813
   lon: -77.0955
   website: https://www.landmarktheatres.com/
@@ -2418,17 +2756,35 @@
   name: Gallery B
   kind: gallery
   neighborhood: bethesda
-  address: '7700 Wisconsin Ave, Bethesda, MD 20814'
+  address: 7700 Wisconsin Ave, Bethesda, MD 20814
   lat: 38.9866
   lon: -77.0951
   website: https://www.bethesda.org/
   aliases: [Gallery B Bethesda]
 
+- id: triangle-art-studios
+  name: Triangle Art Studios
+  kind: gallery
+  neighborhood: bethesda
+  address: 7711 Old Georgetown Rd, Bethesda, MD 20814
+  lat: 38.9868
+  lon: -77.0975
+  website: https://www.bethesda.org/
+
+- id: amy-kaslow-gallery
+  name: Amy Kaslow Gallery
+  kind: gallery
+  neighborhood: bethesda
+  address: 7920 Norfolk Ave, Bethesda, MD 20814
+  lat: 38.9893
+  lon: -77.0984
+  website: https://www.amykaslowgallery.com/
+
 - id: glen-echo-park
   name: Glen Echo Park
   kind: arts-center
   neighborhood: glen-echo
-  address: '7300 MacArthur Blvd, Glen Echo, MD 20812'
+  address: 7300 MacArthur Blvd, Glen Echo, MD 20812
   lat: 38.96753
   lon: -77.13988
   website: https://glenechopark.org/
@@ -2446,7 +2802,7 @@
   name: Adventure Theatre MTC
   kind: theater
   neighborhood: glen-echo
-  address: '7300 MacArthur Blvd, Glen Echo, MD 20812'
+  address: 7300 MacArthur Blvd, Glen Echo, MD 20812
   lat: 38.96753
   lon: -77.13988
   website: https://www.adventuretheatre-mtc.org/
@@ -2457,18 +2813,28 @@
   name: The Puppet Co.
   kind: theater
   neighborhood: glen-echo
-  address: '7300 MacArthur Blvd, Glen Echo, MD 20812'
+  address: 7300 MacArthur Blvd, Glen Echo, MD 20812
   lat: 38.96753
   lon: -77.13988
   website: https://thepuppetco.org/
   aliases: [Puppet Co. Playhouse, The Puppet Company]
   tags: [family]
 
+- id: irish-inn-at-glen-echo
+  name: The Irish Inn at Glen Echo
+  kind: music
+  neighborhood: glen-echo
+  address: 6119 Tulane Ave, Glen Echo, MD 20812
+  lat: 38.9683
+  lon: -77.1427
+  website: https://irishinnglenecho.com/
+  aliases: [The Irish Inn]
+
 - id: music-center-at-strathmore
   name: The Music Center at Strathmore
   kind: music
   neighborhood: north-bethesda
-  address: '5301 Tuckerman Ln, North Bethesda, MD 20852'
+  address: 5301 Tuckerman Ln, North Bethesda, MD 20852
   lat: 39.0318
   lon: -77.1033
   website: https://www.strathmore.org/
@@ -2479,7 +2845,7 @@
   name: The Mansion at Strathmore
   kind: arts-center
   neighborhood: north-bethesda
-  address: '10701 Rockville Pike, North Bethesda, MD 20852'
+  address: 10701 Rockville Pike, North Bethesda, MD 20852
   lat: 39.0305
   lon: -77.1052
   website: https://www.strathmore.org/
@@ -2489,7 +2855,7 @@
   name: Hank Dietle's Tavern
   kind: music
   neighborhood: north-bethesda
-  address: '11010 Rockville Pike, Rockville, MD 20852'
+  address: 11010 Rockville Pike, Rockville, MD 20852
   lat: 39.0374
   lon: -77.1087
   website: https://www.hankdietles.net/
@@ -2499,17 +2865,26 @@
   name: Josiah Henson Museum & Park
   kind: museum
   neighborhood: north-bethesda
-  address: '11410 Old Georgetown Rd, North Bethesda, MD 20852'
+  address: 11410 Old Georgetown Rd, North Bethesda, MD 20852
   lat: 39.044
   lon: -77.1216
   website: https://montgomeryparks.org/
   aliases: [Josiah Henson Museum]
 
+- id: artists-and-makers-studios
+  name: Artists & Makers Studios
+  kind: gallery
+  neighborhood: north-bethesda
+  address: 11810 Parklawn Dr, Rockville, MD 20852
+  lat: 39.04904
+  lon: -77.10327
+  website: https://artistsandmakersstudios.com/
+
 - id: visarts
   name: VisArts
   kind: gallery
   neighborhood: rockville
-  address: '155 Gibbs St, Rockville, MD 20850'
+  address: 155 Gibbs St, Rockville, MD 20850
   lat: 39.0866
   lon: -77.1513
   website: https://www.visartscenter.org/
@@ -2519,7 +2894,7 @@
   name: F. Scott Fitzgerald Theatre
   kind: theater
   neighborhood: rockville
-  address: '603 Edmonston Dr, Rockville, MD 20851'
+  address: 603 Edmonston Dr, Rockville, MD 20851
   lat: 39.0865
   lon: -77.1278
   website: https://www.rockvillemd.gov/
@@ -2529,7 +2904,7 @@
   name: Glenview Mansion
   kind: gallery
   neighborhood: rockville
-  address: '603 Edmonston Dr, Rockville, MD 20851'
+  address: 603 Edmonston Dr, Rockville, MD 20851
   lat: 39.08432
   lon: -77.13034
   website: https://www.rockvillemd.gov/
@@ -2539,7 +2914,7 @@
   name: Robert E. Parilla Performing Arts Center
   kind: arts-center
   neighborhood: rockville
-  address: '51 Mannakee St, Rockville, MD 20850'
+  address: 51 Mannakee St, Rockville, MD 20850
   lat: 39.0958
   lon: -77.159
   website: https://mcblogs.montgomerycollege.edu/reppac
@@ -2549,7 +2924,7 @@
   name: Sarah Silberman Art Gallery
   kind: gallery
   neighborhood: rockville
-  address: '51 Mannakee St, Rockville, MD 20850'
+  address: 51 Mannakee St, Rockville, MD 20850
   lat: 39.0975
   lon: -77.1595
   website: https://www.montgomerycollege.edu/academics/departments/art-rockville/silberman-gallery.html
@@ -2559,7 +2934,7 @@
   name: Rockville Memorial Library
   kind: talks
   neighborhood: rockville
-  address: '21 Maryland Ave, Rockville, MD 20850'
+  address: 21 Maryland Ave, Rockville, MD 20850
   lat: 39.0868
   lon: -77.1505
   website: https://www.montgomerycountymd.gov/library
@@ -2569,7 +2944,7 @@
   name: Glenstone
   kind: museum
   neighborhood: potomac
-  address: '12100 Glen Rd, Potomac, MD 20854'
+  address: 12100 Glen Rd, Potomac, MD 20854
   lat: 39.061
   lon: -77.253
   website: https://www.glenstone.org/
@@ -2580,17 +2955,35 @@
   name: Arts Barn
   kind: arts-center
   neighborhood: gaithersburg
-  address: '311 Kent Square Rd, Gaithersburg, MD 20878'
+  address: 311 Kent Square Rd, Gaithersburg, MD 20878
   lat: 39.1195
   lon: -77.2395
   website: https://www.gaithersburgmd.gov/
   aliases: [Gaithersburg Arts Barn, Arts on the Green]
 
+- id: gaithersburg-community-museum
+  name: Gaithersburg Community Museum
+  kind: museum
+  neighborhood: gaithersburg
+  address: 9 S Summit Ave, Gaithersburg, MD 20877
+  lat: 39.14154
+  lon: -77.1929
+  website: https://www.gaithersburgmd.gov/about-us/city-facilities/gaithersburg-community-museum
+
+- id: kentlands-mansion
+  name: Kentlands Mansion
+  kind: arts-center
+  neighborhood: gaithersburg
+  address: 320 Kent Square Rd, Gaithersburg, MD 20878
+  lat: 39.1175
+  lon: -77.2385
+  website: https://www.gaithersburgmd.gov/
+
 - id: blackrock-center-for-the-arts
   name: BlackRock Center for the Arts
   kind: arts-center
   neighborhood: germantown
-  address: '12901 Town Commons Dr, Germantown, MD 20874'
+  address: 12901 Town Commons Dr, Germantown, MD 20874
   lat: 39.1812
   lon: -77.269
   website: https://www.blackrockcenter.org/
@@ -2600,7 +2993,7 @@
   name: Olney Theatre Center
   kind: theater
   neighborhood: olney
-  address: '2001 Olney-Sandy Spring Rd, Olney, MD 20832'
+  address: 2001 Olney-Sandy Spring Rd, Olney, MD 20832
   lat: 39.145
   lon: -77.042
   website: https://www.olneytheatre.org/
@@ -2610,7 +3003,7 @@
   name: Sandy Spring Museum
   kind: museum
   neighborhood: olney
-  address: '17901 Bentley Rd, Sandy Spring, MD 20860'
+  address: 17901 Bentley Rd, Sandy Spring, MD 20860
   lat: 39.15172
   lon: -77.02163
   website: https://www.sandyspringmuseum.org/
@@ -2619,7 +3012,7 @@
   name: Wheaton Library
   kind: talks
   neighborhood: wheaton
-  address: '11701 Georgia Ave, Wheaton, MD 20902'
+  address: 11701 Georgia Ave, Wheaton, MD 20902
   lat: 39.0462
   lon: -77.0515
   website: https://www.montgomerycountymd.gov/library
@@ -2629,7 +3022,7 @@
   name: Kensington Arts Theatre
   kind: theater
   neighborhood: wheaton
-  address: '3710 Mitchell St, Kensington, MD 20895'
+  address: 3710 Mitchell St, Kensington, MD 20895
   lat: 39.0268
   lon: -77.0745
   website: https://www.katonline.org/
@@ -2639,7 +3032,7 @@
   name: Pyramid Atlantic Art Center
   kind: gallery
   neighborhood: hyattsville
-  address: '4318 Gallatin St, Hyattsville, MD 20781'
+  address: 4318 Gallatin St, Hyattsville, MD 20781
   lat: 38.9528
   lon: -76.9408
   website: https://pyramidatlanticartcenter.org/
@@ -2649,7 +3042,7 @@
   name: Busboys and Poets Hyattsville
   kind: talks
   neighborhood: hyattsville
-  address: '5331 Baltimore Ave, Hyattsville, MD 20781'
+  address: 5331 Baltimore Ave, Hyattsville, MD 20781
   lat: 38.9557
   lon: -76.9398
   website: https://www.busboysandpoets.com/
@@ -2659,17 +3052,27 @@
   name: Riversdale House Museum
   kind: museum
   neighborhood: hyattsville
-  address: '4811 Riverdale Rd, Riverdale Park, MD 20737'
+  address: 4811 Riverdale Rd, Riverdale Park, MD 20737
   lat: 38.96146
   lon: -76.93267
   website: https://www.pgparks.com/
-  aliases: [Riversdale]
+  aliases: [Riversdale, Riversdale Events]
+
+- id: hyattsville-library
+  name: Hyattsville Branch Library
+  kind: talks
+  neighborhood: hyattsville
+  address: 6530 Adelphi Rd, Hyattsville, MD 20782
+  lat: 38.9692
+  lon: -76.951
+  website: https://www.pgcmls.info/
+  aliases: [Hyattsville Library]
 
 - id: joes-movement-emporium
   name: Joe's Movement Emporium
   kind: theater
   neighborhood: mount-rainier
-  address: '3309 Bunker Hill Rd, Mount Rainier, MD 20712'
+  address: 3309 Bunker Hill Rd, Mount Rainier, MD 20712
   lat: 38.9378
   lon: -76.9622
   website: https://www.joesmovement.org/
@@ -2679,7 +3082,7 @@
   name: Brentwood Arts Exchange
   kind: gallery
   neighborhood: mount-rainier
-  address: '3901 Rhode Island Ave, Brentwood, MD 20722'
+  address: 3901 Rhode Island Ave, Brentwood, MD 20722
   lat: 38.9392
   lon: -76.9548
   website: https://www.pgparks.com/
@@ -2689,7 +3092,7 @@
   name: Otis Street Arts Project
   kind: gallery
   neighborhood: mount-rainier
-  address: '3706 Otis St, Mount Rainier, MD 20712'
+  address: 3706 Otis St, Mount Rainier, MD 20712
   lat: 38.9365
   lon: -76.956
   website: https://www.otisstreetarts.org/
@@ -2699,7 +3102,7 @@
   name: The Clarice Smith Performing Arts Center
   kind: arts-center
   neighborhood: college-park
-  address: '8270 Alumni Dr, College Park, MD 20742'
+  address: 8270 Alumni Dr, College Park, MD 20742
   lat: 38.99068
   lon: -76.95044
   website: https://theclarice.umd.edu/
@@ -2717,7 +3120,7 @@
   name: The Driskell Center
   kind: gallery
   neighborhood: college-park
-  address: '1214 Cole Student Activities Building, College Park, MD 20742'
+  address: 1214 Cole Student Activities Building, College Park, MD 20742
   lat: 38.98797
   lon: -76.94677
   website: https://driskellcenter.umd.edu/
@@ -2727,7 +3130,7 @@
   name: University of Maryland Art Gallery
   kind: gallery
   neighborhood: college-park
-  address: '3834 Campus Dr, College Park, MD 20742'
+  address: 3834 Campus Dr, College Park, MD 20742
   lat: 38.98528
   lon: -76.94789
   website: https://artgallery.umd.edu/
@@ -2737,7 +3140,7 @@
   name: College Park Aviation Museum
   kind: museum
   neighborhood: college-park
-  address: '1985 Corporal Frank Scott Dr, College Park, MD 20740'
+  address: 1985 Corporal Frank Scott Dr, College Park, MD 20740
   lat: 38.979
   lon: -76.9225
   website: https://www.pgparks.com/
@@ -2747,7 +3150,7 @@
   name: Greenbelt Cinema
   kind: cinema
   neighborhood: greenbelt
-  address: '129 Centerway, Greenbelt, MD 20770'
+  address: 129 Centerway, Greenbelt, MD 20770
   lat: 39.0015
   lon: -76.8763
   website: https://www.greenbeltcinema.org/
@@ -2757,7 +3160,7 @@
   name: Greenbelt Arts Center
   kind: theater
   neighborhood: greenbelt
-  address: '123 Centerway, Greenbelt, MD 20770'
+  address: 123 Centerway, Greenbelt, MD 20770
   lat: 39.0017
   lon: -76.8768
   website: https://www.greenbeltartscenter.org/
@@ -2767,17 +3170,27 @@
   name: New Deal Cafe
   kind: music
   neighborhood: greenbelt
-  address: '113 Centerway, Greenbelt, MD 20770'
+  address: 113 Centerway, Greenbelt, MD 20770
   lat: 39.0013
   lon: -76.877
   website: https://www.newdealcafe.com/
   aliases: [New Deal Café]
 
+- id: greenbelt-library
+  name: Greenbelt Branch Library
+  kind: talks
+  neighborhood: greenbelt
+  address: 11 Crescent Rd, Greenbelt, MD 20770
+  lat: 39.0003
+  lon: -76.879
+  website: https://www.pgcmls.info/
+  aliases: [Greenbelt Library]
+
 - id: montpelier-arts-center
   name: Montpelier Arts Center
   kind: arts-center
   neighborhood: laurel
-  address: '9652 Muirkirk Rd, Laurel, MD 20708'
+  address: 9652 Muirkirk Rd, Laurel, MD 20708
   lat: 39.066
   lon: -76.847
   website: https://www.pgparks.com/facilities/montpelier-arts-center
@@ -2787,7 +3200,7 @@
   name: Laurel Mill Playhouse
   kind: theater
   neighborhood: laurel
-  address: '508 Main St, Laurel, MD 20707'
+  address: 508 Main St, Laurel, MD 20707
   lat: 39.1057
   lon: -76.8495
   website: https://www.laurelmillplayhouse.org/
@@ -2796,17 +3209,27 @@
   name: Laurel Museum
   kind: museum
   neighborhood: laurel
-  address: '817 Main St, Laurel, MD 20707'
+  address: 817 Main St, Laurel, MD 20707
   lat: 39.1085
   lon: -76.857
   website: https://www.laurelhistoricalsociety.org/
   aliases: [Laurel Historical Society]
 
+- id: laurel-library
+  name: Laurel Branch Library
+  kind: talks
+  neighborhood: laurel
+  address: 507 7th St, Laurel, MD 20707
+  lat: 39.1023
+  lon: -76.8558
+  website: https://www.pgcmls.info/
+  aliases: [Laurel Library]
+
 - id: bowie-center-for-the-performing-arts
   name: Bowie Center for the Performing Arts
   kind: arts-center
   neighborhood: bowie
-  address: '15200 Annapolis Rd, Bowie, MD 20715'
+  address: 15200 Annapolis Rd, Bowie, MD 20715
   lat: 38.979
   lon: -76.7445
   website: https://www.bowiecenter.org/
@@ -2816,7 +3239,7 @@
   name: Bowie Playhouse
   kind: theater
   neighborhood: bowie
-  address: '16500 White Marsh Park Dr, Bowie, MD 20715'
+  address: 16500 White Marsh Park Dr, Bowie, MD 20715
   lat: 38.977
   lon: -76.7225
   website: https://www.cityofbowie.org/
@@ -2826,7 +3249,7 @@
   name: Publick Playhouse
   kind: theater
   neighborhood: landover-largo
-  address: '5445 Landover Rd, Cheverly, MD 20784'
+  address: 5445 Landover Rd, Cheverly, MD 20784
   lat: 38.9368
   lon: -76.9215
   website: https://www.pgparks.com/
@@ -2836,7 +3259,7 @@
   name: Center for Performing Arts at Prince George's Community College
   kind: arts-center
   neighborhood: landover-largo
-  address: '301 Largo Rd, Largo, MD 20774'
+  address: 301 Largo Rd, Largo, MD 20774
   lat: 38.8906
   lon: -76.82485
   website: https://www.pgcc.edu/
@@ -2846,7 +3269,7 @@
   name: Northwest Stadium
   kind: music
   neighborhood: landover-largo
-  address: '1600 Ring Rd, Landover, MD 20785'
+  address: 1600 Ring Rd, Landover, MD 20785
   lat: 38.9077
   lon: -76.8645
   website: https://www.northweststadium.com/
@@ -2856,7 +3279,7 @@
   name: The Theater at MGM National Harbor
   kind: music
   neighborhood: national-harbor
-  address: '101 MGM National Ave, Oxon Hill, MD 20745'
+  address: 101 MGM National Ave, Oxon Hill, MD 20745
   lat: 38.7951
   lon: -77.0088
   website: https://mgmnationalharbor.mgmresorts.com/
@@ -2867,17 +3290,17 @@
   name: Harmony Hall Arts Center
   kind: arts-center
   neighborhood: national-harbor
-  address: '10701 Livingston Rd, Fort Washington, MD 20744'
+  address: 10701 Livingston Rd, Fort Washington, MD 20744
   lat: 38.7465
   lon: -76.999
   website: https://www.pgparks.com/
-  aliases: [Harmony Hall Regional Center, John Addison Concert Hall]
+  aliases: [Harmony Hall Regional Center, John Addison Concert Hall, Harmony Hall]
 
 - id: merriweather-post-pavilion
   name: Merriweather Post Pavilion
   kind: music
   neighborhood: columbia
-  address: '10475 Little Patuxent Pkwy, Columbia, MD 21044'
+  address: 10475 Little Patuxent Pkwy, Columbia, MD 21044
   lat: 39.20884
   lon: -76.86273
   website: https://www.merriweathermusic.com/
@@ -2888,7 +3311,7 @@
   name: Toby's Dinner Theatre
   kind: theater
   neighborhood: columbia
-  address: '5900 Symphony Woods Rd, Columbia, MD 21044'
+  address: 5900 Symphony Woods Rd, Columbia, MD 21044
   lat: 39.21
   lon: -76.859
   website: https://tobysdinnertheatre.com/
@@ -2898,8 +3321,17 @@
   name: The Collective Encore
   kind: music
   neighborhood: columbia
-  address: '10221 Wincopin Cir, Columbia, MD 21044'
+  address: 10221 Wincopin Cir, Columbia, MD 21044
   lat: 39.216
   lon: -76.856
   website: https://thecollectiveencore.com/
   aliases: [Collective Encore]
+
+- id: busboys-and-poets-columbia
+  name: Busboys and Poets Columbia
+  kind: talks
+  neighborhood: columbia
+  address: 6251 Mango Tree Rd, Columbia, MD 21044
+  lat: 39.2062
+  lon: -76.8598
+  website: https://www.busboysandpoets.com/

@@ -12,7 +12,7 @@ export function nameKey(name: string): string {
 
 /** A place's name, then its parts: "Ring Auditorium, Hirshhorn Museum (lower level)". */
 export function nameKeys(name: string): string[] {
-  const parts = name.split(/[,;|()\n@]|\s[-–—/]\s|:\s|\sat\s/i);
+  const parts = name.split(/[,;|()\n@]|\s[-–—/]\s|:\s|\s(?:at|in)\s/i);
   const leading = name.split(',').map((_, at, all) => all.slice(0, all.length - at).join(','));
   return [...new Set([...leading, ...parts].map(nameKey))].filter(Boolean);
 }

@@ -8,6 +8,7 @@ const venue = (id, name, addressText, lat, more) => ({
   lat,
   lon: -77.03,
   aliases: [],
+  sourceUrl: `https://${id}.example/`,
   externalIds: [],
   ...more,
 });
@@ -20,10 +21,12 @@ const place = createPlacer({
       aliases: ['Print Museum'],
     }),
     venue('barn', 'Fern Barn', '227 Maple Ave E, Vienna, VA 22180', 38.8),
+    venue('elm', 'Elm Hill Library', '4 Elm Rd, Vienna, VA 22180', 38.7),
+    venue('oak', 'Oak Hill Library', '6 Oak Rd, Vienna, VA 22180', 38.6),
   ],
 });
 const ownSite = { homeVenueId: 'prints', venueIds: ['prints'] };
-const calendar = { homeVenueId: null, venueIds: ['barn'] };
+const calendar = { homeVenueId: null, venueIds: ['barn'], url: 'https://www.elm.example/feed' };
 
 it.each([
   [{}, 'prints'],
@@ -37,6 +40,9 @@ it.each([
   [{ name: 'Off-site gallery' }, null],
   [{ name: 'Print Museum, New York' }, null],
   [{ name: 'Online via Zoom' }, null],
+  [{ name: 'Print Museum (Online)' }, null],
+  [{ name: 'Main Campus' }, 'prints'],
+  [{ name: 'Fern Barn in Vienna, VA' }, 'barn'],
 ])('on a venue’s own site, %j is at %s', (listed, expected) => {
   expect(place({ place: listed }, ownSite)?.id ?? null).toBe(expected);
 });
@@ -48,9 +54,23 @@ it.each([
   [{ place: { address: '227 Maple Avenue East' } }, 'barn'],
   [{ place: { lat: 38.8001, lon: -77.03 } }, 'barn'],
   [{ genres: ['Music', 'Fern Barn'] }, 'barn'],
+  [{ genres: ['Elm Hill Library'] }, 'elm'],
+  [{ genres: ['Oak Hill Library'] }, null],
   [{ place: { name: 'Lantern Theatre', lat: 36.83, lon: -81.52 } }, null],
   [{ place: { name: 'Lantern Theatre', address: '117 Main St, Marion, VA 24354' } }, null],
   [{ place: { name: 'Fern Barn' }, isOnline: true }, null],
 ])('on a shared calendar, %j is at %s', (listing, expected) => {
   expect(place(listing, calendar)?.id ?? null).toBe(expected);
+});
+
+it.each([
+  ['Elm Hill', 'venue', 'elm'],
+  ['Oak Branch - Meeting Room B', 'venue', 'oak'],
+  ['Hill', 'venue', null],
+  ['Library', 'venue', null],
+  ['Ash Hill Library', 'venue', null],
+  ['Elm Hill', 'calendar', null],
+])('the branch "%s", on a source whose role is %s, is %s', (name, role, expected) => {
+  const source = { homeVenueId: null, venueIds: ['elm', 'oak'], role };
+  expect(place({ place: { name } }, source)?.id ?? null).toBe(expected);
 });

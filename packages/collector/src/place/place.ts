@@ -1,6 +1,7 @@
 import { distanceMeters } from '@arts-events/domain/geo';
 import { foldText } from '@arts-events/domain/text';
 import type { Catalog, CatalogVenue, Source } from '../catalog/catalog';
+import { siteOf } from '../fetch/network';
 import type { ListedPlace, Listing } from '../listing';
 import { nameKey, nameKeys, stateOf, streetKey } from './keys';
 
@@ -10,10 +11,11 @@ const SAME_BUILDING_METERS = 40;
 
 const ONLINE =
   /^(?:live )?(?:online|virtual|zoom|livestream|webinar|youtube|https?)\b(?!.*\bin person\b)/;
+const MARKED_ONLINE = /\((?:online|virtual)(?: only)?\)/i;
 const OFF_SITE = /\boff ?site\b/;
 /** A room, or words that say nothing of where: neither makes an event off-site. */
 const INSIDE =
-  /\b(?:room|hall|galler(?:y|ies)|stage|mainstage|auditorium|theat(?:er|re)|cinema|screen|lobby|studio|floor|level|upstairs|downstairs|atrium|courtyard|gardens?|terrace|plaza|lawn|grounds|patio|rooftop|lounge|bar|cafe|shop|store|sanctuary|nave|classroom|ballroom|showroom|black ?box|pavilion|building|entrance|in person|on ?site|hybrid|tb[ad])\b|^(?:the )?(?:museum|library|main)$|^washington\b/;
+  /\b(?:room|hall|galler(?:y|ies)|stage|mainstage|auditorium|theat(?:er|re)|cinema|screen|lobby|studio|floor|level|upstairs|downstairs|atrium|courtyard|gardens?|terrace|plaza|lawn|grounds|patio|rooftop|lounge|bar|cafe|shop|store|sanctuary|nave|classroom|ballroom|showroom|black ?box|pavilion|building|entrance|in person|on ?site|hybrid|tb[ad])\b|^(?:the )?(?:museum|library|main(?: campus)?)$|^washington\b/;
 
 class VenueIndex {
   private readonly byKey = new Map<string, CatalogVenue[]>();
@@ -47,6 +49,16 @@ function isInside({ name = '', address = '' }: ListedPlace, home: CatalogVenue):
   return streetKey(`${name} ${address}`) === null && (words === '' || INSIDE.test(words));
 }
 
+/** On its own calendar, a chain or a library system calls a branch by part of its name: "Shirlington". */
+function branchNamed(name: string, branches: CatalogVenue[]): CatalogVenue | undefined {
+  const words = foldText(name.split(/,| - /)[0] ?? '').replace(/^the | (?:branch|library)$/g, '');
+  if (!words || INSIDE.test(words)) return undefined;
+  const [branch, rival] = branches.filter((venue) =>
+    ` ${foldText(venue.name)} `.includes(` ${words} `),
+  );
+  return rival ? undefined : branch;
+}
+
 export type Placer = (listing: Listing, source: Source) => CatalogVenue | null;
 
 /** A listing has no venue if it is online, or at a place that the catalog does not hold. */
@@ -62,7 +74,7 @@ export function createPlacer({ venues }: Pick<Catalog, 'venues'>): Placer {
 
   return ({ place = {}, isOnline, genres = [] }, source) => {
     const { name = '', address = '' } = place;
-    if (isOnline || ONLINE.test(foldText(name || address))) return null;
+    if (isOnline || MARKED_ONLINE.test(name) || ONLINE.test(foldText(name || address))) return null;
     const state = stateOf(address) ?? stateOf(name);
     if (state !== null && !states.has(state)) return null;
 
@@ -78,15 +90,22 @@ export function createPlacer({ venues }: Pick<Catalog, 'venues'>): Placer {
       return plausible.find(isServed) ?? plausible[0];
     };
     const atStreet = byStreet.find([streetKey(address), streetKey(name)]);
+    const branches =
+      source.role === 'venue' ? source.venueIds.flatMap((id) => byId.get(id) ?? []) : [];
+    // Some calendars name the building only in a tag, which could as well be a band or a topic.
+    const tagged = () =>
+      named(genres.map(nameKey)).find(
+        (venue) => isServed(venue) || siteOf(venue.sourceUrl) === siteOf(source.url),
+      );
     const nearby = () =>
       venues.filter((venue) => (metersFrom(place, venue) ?? Infinity) < SAME_BUILDING_METERS);
 
     return (
       byExternalId.find([place.externalId])[0] ??
       best(named(nameKeys(name || address))) ??
+      branchNamed(name, branches.filter(isPlausible)) ??
       (home && atStreet.includes(home) ? home : best(atStreet)) ??
-      // Some calendars name the building only in a tag.
-      (name ? undefined : (named(genres.map(nameKey)).find(isServed) ?? best(nearby()))) ??
+      (name ? undefined : (tagged() ?? best(nearby()))) ??
       (home && isInside(place, home) ? home : null)
     );
   };
