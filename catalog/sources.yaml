@@ -38,17 +38,41 @@
   evidence: documented
   basis: github.com/taraprakash06/Literary-Events-Calendar, github.com/emanstof-png/event-feed
   mixed: true
+  skipTitles: story ?time
 
 - id: capitalbop
   url: https://www.capitalbop.com/wp-json/capitalbop/v1/events
-  venues: [blues-alley, bonne-vie-cafe, bourbon-boulevard, laportas]
+  venues:
+    [
+      blues-alley,
+      bonne-vie-cafe,
+      bourbon-boulevard,
+      laportas,
+      jojo-restaurant-and-bar,
+      takoma-station-tavern,
+      mr-henrys,
+      bossa-bistro-lounge,
+      tabard-inn,
+      hamilton-live,
+      rhizome-dc,
+      birchmere,
+      hylton-performing-arts-center,
+      irish-inn-at-glen-echo,
+      haydees,
+      marx-cafe,
+      st-vincent-wine,
+      green-island-cafe,
+      zinnia,
+      betty-mae-kramer-gallery,
+    ]
   evidence: replayed
-  basis: github.com/Brian-Egan/jazz_agent
+  basis: github.com/Brian-Egan/jazz_agent (tests/fixtures/capitalbop), github.com/emanstof-png/event-feed
   genres: [Jazz]
+  note: It lists only the jazz nights of general halls, such as the Birchmere.
 
 - id: georgetown-bid
   url: https://www.georgetowndc.com/wp-json/tribe/events/v1/events
-  venues: [tudor-place]
+  venues: [tudor-place, calloway-fine-art]
   evidence: documented
   basis: github.com/dstillman76/capital-weather-events
   mixed: true
@@ -84,7 +108,6 @@
   role: venue
   evidence: documented
   basis: github.com/taraprakash06/Literary-Events-Calendar (src/lib/busboys-poets-client.ts)
-  mixed: true
 
 - id: alamo-drafthouse
   url: https://drafthouse.com/s/mother/v2/schedule/market/dc-metro-area
@@ -144,6 +167,7 @@
   evidence: documented
   basis: github.com/yunkewang/nova-kids for the host and its branches, github.com/jenkur86-afk/funhive-web for Communico's fixed path
   mixed: true
+  skipTitles: story ?time
 
 - id: arlington-public-library
   url: https://arlingtonva.libcal.com/ajax/calendar/list?c=12881
@@ -152,6 +176,7 @@
   evidence: documented
   basis: github.com/yunkewang/nova-kids (scrapers/arlington_library.py)
   mixed: true
+  skipTitles: story ?time
 
 - id: fairfax-county-public-library
   url: https://librarycalendar.fairfaxcounty.gov/ajax/calendar/list?c=6524
@@ -166,6 +191,7 @@
   evidence: documented
   basis: github.com/yunkewang/nova-kids (scrapers/fairfax_library.py)
   mixed: true
+  skipTitles: story ?time
 
 - id: loudoun-county-public-library
   url: https://loudoun.libnet.info/eeventcaldata
@@ -182,6 +208,7 @@
   evidence: documented
   basis: github.com/yunkewang/nova-kids for the host and its branches, github.com/jenkur86-afk/funhive-web for Communico's fixed path
   mixed: true
+  skipTitles: story ?time
 
 - id: montgomery-county-public-libraries
   url: https://mcpl.libnet.info/eeventcaldata
@@ -190,6 +217,7 @@
   evidence: documented
   basis: github.com/taraprakash06/Literary-Events-Calendar (src/lib/mcpl-libnet.ts)
   mixed: true
+  skipTitles: story ?time
 
 - id: bethesda-urban-partnership
   url: https://www.bethesda.org/wp-json/tribe/events/v1/events
@@ -223,6 +251,7 @@
   evidence: documented
   basis: github.com/jenkur86-afk/funhive-web for the platform, and a public source audit, whose repository is not known, for the host
   mixed: true
+  skipTitles: story ?time
   note: The same path on pgcmls.info answers an empty list.
 
 - id: prince-georges-parks
@@ -1554,12 +1583,14 @@
   url: https://www.strathmore.org/events-tickets/in-the-music-center/
   venue: music-center-at-strathmore
   evidence: discovered
+  note: One project met a bot check here.
 
 - id: mansion-at-strathmore
   url: https://www.strathmore.org/calendar/
   venues: [mansion-at-strathmore, music-center-at-strathmore]
   role: venue
   evidence: discovered
+  note: One project met a bot check here.
 
 - id: hank-dietles-tavern
   url: https://www.hankdietles.net/calendar

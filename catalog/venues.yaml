@@ -641,6 +641,15 @@
   website: https://www.amctheatres.com/movie-theatres/washington-d-c/amc-georgetown-14
   aliases: [AMC Georgetown, AMC Loews Georgetown 14]
 
+- id: calloway-fine-art
+  name: Calloway Fine Art & Consulting
+  kind: gallery
+  neighborhood: georgetown
+  address: 1643 Wisconsin Ave NW, Washington, DC 20007
+  lat: 38.9117
+  lon: -77.0657
+  website: https://www.callowayart.com/
+
 - id: phillips-collection
   name: The Phillips Collection
   kind: museum
@@ -763,6 +772,7 @@
   lon: -77.0402
   website: https://www.tabardinn.com/
   tags: [jazz]
+  aliases: [Hotel Tabard Inn]
 
 - id: korean-cultural-center-washington-dc
   name: Korean Cultural Center Washington, D.C.
@@ -957,7 +967,7 @@
   address: 1604 U St NW, Washington, DC 20009
   lat: 38.91702
   lon: -77.03687
-  website: https://www.capitalbop.com/
+  website: https://www.capitalbop.com/dcjazzcalendar/
   aliases: [Bonne Vie Cafe]
   tags: [jazz]
 
@@ -1075,6 +1085,16 @@
   website: https://meridian.org/
   aliases: [Cafritz Galleries, White-Meyer House]
 
+- id: green-island-cafe
+  name: Green Island Cafe
+  kind: music
+  neighborhood: adams-morgan
+  address: 2327 18th St NW, Washington, DC 20009
+  lat: 38.9207
+  lon: -77.0415
+  website: https://www.capitalbop.com/dcjazzcalendar/
+  tags: [jazz]
+
 - id: gala-hispanic-theatre
   name: GALA Hispanic Theatre
   kind: theater
@@ -1114,6 +1134,16 @@
   lon: -77.0279
   website: http://www.thewonderlandballroom.com/
 
+- id: st-vincent-wine
+  name: St. Vincent Wine
+  kind: music
+  neighborhood: columbia-heights
+  address: 3212 Georgia Ave NW, Washington, DC 20010
+  lat: 38.93
+  lon: -77.0238
+  website: https://www.capitalbop.com/dcjazzcalendar/
+  tags: [jazz]
+
 - id: suns-cinema
   name: Suns Cinema
   kind: cinema
@@ -1123,6 +1153,25 @@
   lon: -77.03721
   website: https://sunscinema.com/
   aliases: [Suns]
+
+- id: haydees
+  name: Haydee's Restaurant
+  kind: music
+  neighborhood: mount-pleasant
+  address: 3102 Mt Pleasant St NW, Washington, DC 20010
+  lat: 38.9288
+  lon: -77.0374
+  website: https://www.capitalbop.com/dcjazzcalendar/
+  aliases: [Haydee's]
+
+- id: marx-cafe
+  name: Marx Cafe
+  kind: music
+  neighborhood: mount-pleasant
+  address: 3203 Mt Pleasant St NW, Washington, DC 20010
+  lat: 38.9309
+  lon: -77.0381
+  website: https://www.capitalbop.com/dcjazzcalendar/
 
 - id: dance-loft-on-14
   name: Dance Loft on 14
@@ -1872,7 +1921,7 @@
   address: 1600 Duke St, Alexandria, VA 22314
   lat: 38.80384
   lon: -77.05829
-  website: https://www.capitalbop.com/
+  website: https://www.capitalbop.com/dcjazzcalendar/
   aliases: [Laporta's Restaurant]
   tags: [jazz]
 
@@ -2311,7 +2360,13 @@
   lat: 38.91084
   lon: -77.44446
   website: https://airandspace.si.edu/visit/udvar-hazy-center
-  aliases: [Udvar-Hazy Center, Airbus IMAX Theater]
+  aliases:
+    [
+      Udvar-Hazy Center,
+      Airbus IMAX Theater,
+      Air and Space Museum Udvar-Hazy Center,
+      National Air and Space Museum Steven F. Udvar-Hazy Center,
+    ]
   tags: [aviation, space]
 
 - id: bourbon-boulevard
@@ -2321,7 +2376,7 @@
   address: 4301 Chantilly Shopping Center, Chantilly, VA 20151
   lat: 38.88679
   lon: -77.44228
-  website: https://www.capitalbop.com/
+  website: https://www.capitalbop.com/dcjazzcalendar/
   aliases: [Bourbon Boulevard Steakhouse]
   tags: [jazz]
 
@@ -2679,6 +2734,25 @@
   lon: -77.0263
   website: https://www.quarryhousetavern.com/
   aliases: [Quarry House]
+
+- id: zinnia
+  name: Zinnia
+  kind: music
+  neighborhood: silver-spring
+  address: 9201 Colesville Rd, Silver Spring, MD 20910
+  lat: 39.00548
+  lon: -77.02231
+  website: https://www.capitalbop.com/dcjazzcalendar/
+
+- id: betty-mae-kramer-gallery
+  name: Betty Mae Kramer Gallery and Music Room
+  kind: gallery
+  neighborhood: silver-spring
+  address: 1 Veterans Pl, Silver Spring, MD 20910
+  lat: 38.9977
+  lon: -77.0244
+  website: https://www.capitalbop.com/dcjazzcalendar/
+  aliases: [Kramer Gallery]
 
 - id: takoma-park-community-center
   name: Takoma Park Community Center

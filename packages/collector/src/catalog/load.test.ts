@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { createPlacer } from '../place/place';
 import { loadCatalog } from './load';
 import { writeCatalog } from './testing/write-catalog';
 
@@ -76,6 +77,15 @@ describe('the DC-area catalog', async () => {
     expect(sources.filter(({ evidence, basis }) => evidence !== 'discovered' && !basis)).toEqual(
       [],
     );
+  });
+
+  it('places a listing that gives any name or alias at that venue', () => {
+    const place = createPlacer({ venues });
+    const calendar = { homeVenueId: null, venueIds: [], role: 'calendar' };
+    const misplaced = venues.flatMap(({ id, name, aliases }) =>
+      [name, ...aliases].filter((one) => place({ place: { name: one } }, calendar)?.id !== id),
+    );
+    expect(misplaced).toEqual([]);
   });
 
   it('has every venue inside the region', () => {

@@ -32,7 +32,7 @@ export function streetKey(address: string): string | null {
 
 /** The state that an address ends in, as its two capitals. */
 export function stateOf(address: string): string | null {
-  if (/\b(?:New York|NYC)\b(?!\s+Ave)/i.test(address)) return 'NY';
+  if (/\b(?:New York|NYC?)\b(?!\s+Ave)/i.test(address)) return 'NY';
   const states = [
     ...address.matchAll(/,\s*([A-Z]{2})(?=,?\s+\d{5}\b|\s*$|,\s*(?:US|United States))/g),
   ];

@@ -39,6 +39,7 @@ it.each([
   [{ name: 'Rock Creek Park' }, null],
   [{ name: 'Off-site gallery' }, null],
   [{ name: 'Print Museum, New York' }, null],
+  [{ name: 'Museum of Prints NY' }, null],
   [{ name: 'Online via Zoom' }, null],
   [{ name: 'Print Museum (Online)' }, null],
   [{ name: 'Main Campus' }, 'prints'],
@@ -66,6 +67,7 @@ it.each([
 it.each([
   ['Elm Hill', 'venue', 'elm'],
   ['Oak Branch - Meeting Room B', 'venue', 'oak'],
+  ['Oak Hill Neighborhood Library', 'venue', 'oak'],
   ['Hill', 'venue', null],
   ['Library', 'venue', null],
   ['Ash Hill Library', 'venue', null],

@@ -51,7 +51,10 @@ function isInside({ name = '', address = '' }: ListedPlace, home: CatalogVenue):
 
 /** On its own calendar, a chain or a library system calls a branch by part of its name: "Shirlington". */
 function branchNamed(name: string, branches: CatalogVenue[]): CatalogVenue | undefined {
-  const words = foldText(name.split(/,| - /)[0] ?? '').replace(/^the | (?:branch|library)$/g, '');
+  const words = foldText(name.split(/,| - /)[0] ?? '').replace(
+    /^the |(?: (?:branch|neighborhood|library))+$/g,
+    '',
+  );
   if (!words || INSIDE.test(words)) return undefined;
   const [branch, rival] = branches.filter((venue) =>
     ` ${foldText(venue.name)} `.includes(` ${words} `),
