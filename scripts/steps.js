@@ -49,7 +49,7 @@ function changedMs(path) {
  * @param {string} output
  * @param {string[]} inputs
  */
-function isStale(output, inputs) {
+export function isStale(output, inputs) {
   return inputs.some((input) => changedMs(join(ROOT, input)) > changedMs(join(ROOT, output)));
 }
 

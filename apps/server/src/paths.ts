@@ -3,7 +3,7 @@ import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-/** A checkout runs this file where it lies. A package runs it from a bundle in `dist/`. */
+/** Tests run this file where it lies, and the command runs it from a bundle in `dist/`. */
 const isBundled = !import.meta.url.endsWith('.ts');
 const root = fileURLToPath(new URL(isBundled ? '..' : '../../..', import.meta.url));
 const isCheckout = existsSync(join(root, 'apps/server/src'));
