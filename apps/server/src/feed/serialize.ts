@@ -3,14 +3,16 @@ import type { FeedEntry } from '@arts-events/domain/feed/arrange';
 import { feedEventOf } from '@arts-events/domain/feed/response';
 import { bandOf } from '@arts-events/domain/ranking/score';
 import type { EventSummary, Instant } from '@arts-events/domain/records';
-import { LRUCache } from 'lru-cache';
 import { derivedOnce } from '../catalog/derived';
 import type { FeedPage } from './page';
 
 type ReasonOf = (event: EventSummary) => string | null;
 
 /** A character for each UTF-8 byte, so that a page is joined and encoded by plain copying. */
-const jsonBytes = (value: unknown) => Buffer.from(JSON.stringify(value)).toString('latin1');
+function jsonBytes(value: unknown): string {
+  const json = JSON.stringify(value);
+  return /[^ -~]/.test(json) ? Buffer.from(json).toString('latin1') : json;
+}
 
 /** Without the closing brace. */
 const openedJson = (value: object) => jsonBytes(value).slice(0, -1);
@@ -35,28 +37,22 @@ function openingOf({ event, times }: FeedEntry): string {
 }
 
 const scoreFields = (score: number) => openedJson({ score, band: bandOf(score) }).slice(1);
-const SCORE_CLOSINGS = Array.from(
-  { length: 101 },
-  (_, points) => `,${scoreFields(points / 100)}},`,
-);
+const SCORE_CLOSINGS = Array.from({ length: 101 }, (_, points) => `,${scoreFields(points / 100)}}`);
 
-const reasonFields = new LRUCache<string, string>({
-  max: 5000,
-  memoMethod: (reason) => `,"reason":${jsonBytes(reason)}`,
-});
-
-function writeEntries(parts: string[], entries: FeedEntry[], reasonOf: ReasonOf): void {
+function entriesJson(entries: FeedEntry[], reasonOf: ReasonOf): string {
+  const parts: string[] = [];
   for (const entry of entries) {
     const { match } = entry;
     const reason = match && bandOf(match.score) === 'top' ? reasonOf(entry.event) : null;
+    if (parts.length > 0) parts.push(',');
     parts.push(openingOf(entry));
-    if (reason) parts.push(reasonFields.memo(reason));
-    const closing = (match && SCORE_CLOSINGS[Math.round(100 * match.score)]) ?? '},';
-    parts.push(entry === entries.at(-1) ? closing.slice(0, -1) : closing);
+    if (reason) parts.push(',"reason":', jsonBytes(reason));
+    parts.push((match && SCORE_CLOSINGS[Math.round(100 * match.score)]) ?? '}');
   }
+  return parts.join('');
 }
 
-/** Joining them first would make a megabyte of garbage for each request. */
+/** Joining the whole page first would make a string too large for V8's quick collections. */
 function bytesOf(parts: string[], allocate: (length: number) => Buffer): Buffer {
   const bytes = allocate(parts.reduce((total, { length }) => total + length, 0));
   let at = 0;
@@ -77,9 +73,9 @@ export function serializePage(
   const parts = [openedJson(paging), ',"days":['];
   for (const day of days) {
     parts.push(`{"date":"${day.date}","events":[`);
-    writeEntries(parts, day.events, reasonOf);
+    parts.push(entriesJson(day.events, reasonOf));
     parts.push('],"runningNow":[');
-    writeEntries(parts, day.runningNow, reasonOf);
+    parts.push(entriesJson(day.runningNow, reasonOf));
     parts.push(day === days.at(-1) ? ']}' : ']},');
     for (const { event } of day.runningNow) runs.add(event);
   }

@@ -49,14 +49,17 @@ function remainingTimes(
 export function arrangeDays(days: readonly ScheduledDay[], view: FeedView): FeedDay[] {
   const { filter, ranking } = view;
   const [nowMs, today] = [msOf(view.now), dateAt(view.now)];
-  const range = filter.dateRange && boundsOf(filter.dateRange, today);
+  const range = filter.dateRange ? boundsOf(filter.dateRange, today) : undefined;
   const isWanted = eventFilter(filter, view.places, view.neighborhoodOf);
 
   function arrange({ date, showings }: ScheduledDay): FeedDay {
     const [events, runningNow]: [FeedEntry[], FeedEntry[]] = [[], []];
+    const fromMs = date === range?.first ? range.fromMs : -Infinity;
+    const isWhole = date > today && fromMs === -Infinity;
     for (const showing of showings) {
       const { event } = showing;
-      const times = isWanted(event) && remainingTimes(showing, nowMs, range?.fromMs ?? -Infinity);
+      const times =
+        isWanted(event) && (isWhole ? showing.times : remainingTimes(showing, nowMs, fromMs));
       if (!times) continue;
       const match = ranking?.match(event) ?? null;
       if (!match?.exclusion)

@@ -65,9 +65,11 @@ const venueReason =
   (_, { venueId = '' }, venueNameOf) =>
     `You ${verb} ${termLabel(venueTerm(venueId), venueNameOf)}`;
 
+const followReason = venueReason('follow');
+
 const EXPLAINERS: [keyof ScoreTerms, Explainer][] = [
   ['tagBoostMatch', boostReason],
-  ['followedVenue', venueReason('follow')],
+  ['followedVenue', followReason],
   ['categoryLikeRatio', categoryReason],
   ['tagBlockMatch', blockReason],
   ['avoidedVenue', venueReason('avoid')],
@@ -80,11 +82,12 @@ export function reasonFor(
   venueNameOf: VenueNameOf,
 ): string | null {
   const terms = ranking.scoreTerms(event);
-  const points = (name: keyof ScoreTerms) => SCORE_WEIGHTS[name] * terms[name];
+  const boost = SCORE_WEIGHTS.tagBoostMatch * terms.tagBoostMatch;
+  const follow = SCORE_WEIGHTS.followedVenue * terms.followedVenue;
+  if (boost > follow) return boostReason(ranking, event, venueNameOf);
+  if (follow > 0) return followReason(ranking, event, venueNameOf);
   // "You liked 9 concerts" is true of half the feed, so the category speaks only when nothing else does.
-  const [, explain] =
-    EXPLAINERS.find(([name]) => points(name) > 0 && points(name) >= points('followedVenue')) ?? [];
-  return explain?.(ranking, event, venueNameOf) ?? null;
+  return terms.categoryLikeRatio > 0 ? categoryReason(ranking, event, venueNameOf) : null;
 }
 
 export interface MatchLine {
