@@ -1274,7 +1274,7 @@
   evidence: discovered
 
 - id: signature-theatre
-  url: https://www.sigtheatre.org/events/
+  url: https://www.sigtheatre.org/shows-and-events
   venue: signature-theatre
   evidence: discovered
 
@@ -1644,7 +1644,7 @@
   evidence: discovered
 
 - id: olney-theatre-center
-  url: https://www.olneytheatre.org/
+  url: https://www.olneytheatre.org/whats-playing
   venue: olney-theatre-center
   evidence: discovered
 
