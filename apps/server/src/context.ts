@@ -1,11 +1,12 @@
 import type { Catalog } from '@arts-events/collector/catalog/catalog';
+import { loadCatalog } from '@arts-events/collector/catalog/load';
 import type { Clock } from '@arts-events/domain/time';
 import type { Logger } from 'pino';
 import { LiveCatalog } from './catalog/live-catalog';
 import { type Database, locationOf, openDatabase } from './db/database';
 import { createTasks, type Tasks } from './jobs/tasks';
 import { createLogger } from './logger';
-import type { Settings } from './settings';
+import { clockOf, type Settings } from './settings';
 
 export interface Addresses {
   /** What shared links start with. */
@@ -31,20 +32,14 @@ export interface Context {
 
 type Parts = Pick<Context, 'db' | 'clock' | 'log' | 'region'>;
 
-/** The loader brings every reader with it, which is slow, and needless when a region is given. */
-async function loadRegion(directory: string): Promise<Catalog> {
-  const { loadCatalog } = await import('@arts-events/collector/catalog/load');
-  return loadCatalog(directory);
-}
-
 /** Opens whichever parts are not given. */
 export async function openContext(
   settings: Settings,
   given: Partial<Parts> = {},
 ): Promise<Context> {
-  const region = given.region ?? (await loadRegion(settings.catalogDir));
+  const region = given.region ?? (await loadCatalog(settings.catalogDir, { checksReaders: false }));
   const db = given.db ?? (await openDatabase(locationOf(settings)));
-  const clock = given.clock ?? (() => new Date(Date.now() + settings.clockOffsetMs));
+  const clock = given.clock ?? clockOf(settings);
   const log = given.log ?? createLogger(settings.logLevel);
   const publicUrl = settings.publicUrl ?? `http://localhost:${settings.port}`;
   const parts = { db, clock, log, region, tasks: createTasks(log) };
@@ -65,8 +60,9 @@ export async function closeContext({ tasks, db }: Context): Promise<void> {
 export async function withContext<Result>(
   settings: Settings,
   work: (context: Context) => Promise<Result>,
+  given: Partial<Parts> = {},
 ): Promise<Result> {
-  const context = await openContext(settings);
+  const context = await openContext(settings, given);
   try {
     return await work(context);
   } finally {

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { type Clock, isCalendarDate } from '@arts-events/domain/time';
 import { boolean, number, object, string, ValidationError } from 'yup';
 import { OperatorError } from './errors';
 import { DEFAULT_PATHS } from './paths';
@@ -42,11 +43,16 @@ const schema = object({
   ARTS_SMTP_URL: address('smtp', 'smtps'),
   ARTS_MAIL_FROM: string(),
   ARTS_TILE_URL: address('http', 'https'),
+  ARTS_TILE_CREDIT: string(),
   ARTS_RATE_LIMIT: wholeNumber().default(1200),
   ARTS_LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   now: string()
     .datetime({ allowOffset: true, message: BAD_NOW })
-    .test('real', BAD_NOW, (text) => !text || Number.isFinite(Date.parse(text))),
+    .test(
+      'real',
+      BAD_NOW,
+      (text) => !text || (isCalendarDate(text.slice(0, 10)) && Number.isFinite(Date.parse(text))),
+    ),
   lan: boolean().default(false),
   collect: boolean().default(true),
 }).test(
@@ -87,6 +93,7 @@ export function readSettings(flags: Flags = {}, env = process.env) {
     smtpUrl: given.ARTS_SMTP_URL ?? null,
     mailFrom: given.ARTS_MAIL_FROM ?? null,
     tileUrl: given.ARTS_TILE_URL ?? null,
+    tileCredit: given.ARTS_TILE_CREDIT ?? null,
     /** For each address. With 0, no route has a limit. */
     requestsPerMinute: given.ARTS_RATE_LIMIT,
     logLevel: given.ARTS_LOG_LEVEL,
@@ -98,5 +105,9 @@ export function readSettings(flags: Flags = {}, env = process.env) {
   };
 }
 
-/** Plain data, so that it can be handed to another thread. */
 export type Settings = ReturnType<typeof readSettings>;
+
+export const clockOf =
+  ({ clockOffsetMs }: Settings): Clock =>
+  () =>
+    new Date(Date.now() + clockOffsetMs);

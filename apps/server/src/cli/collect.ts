@@ -1,14 +1,16 @@
 import type { Source } from '@arts-events/collector/catalog/catalog';
+import { loadCatalog } from '@arts-events/collector/catalog/load';
+import { createLiveNetwork } from '@arts-events/collector/fetch/live';
 import { createRecorder } from '@arts-events/collector/fetch/record';
 import { createReplayNetwork } from '@arts-events/collector/fetch/replay';
 import { dateAt } from '@arts-events/domain/time';
 import { Command, Option } from 'commander';
-import type { CollectResult } from '../collection/collect';
+import { collect, type CollectOptions, type CollectResult } from '../collection/collect';
 import { readDueSources, whyOff } from '../collection/due';
 import { count } from '../collection/progress';
 import { type Context, withContext } from '../context';
 import { OperatorError } from '../errors';
-import { type Flags, readSettings } from '../settings';
+import { clockOf, type Flags, readSettings } from '../settings';
 import { dataDirOption, nowOption } from './options';
 import { printLine } from './terminal';
 
@@ -19,16 +21,14 @@ interface CollectFlags extends Flags {
   refresh?: boolean;
 }
 
+type Ways = Pick<CollectOptions, 'network' | 'imageNetwork'>;
+
 async function chooseSources(
   context: Context,
   ids: string[],
   flags: CollectFlags,
 ): Promise<Source[]> {
-  const { sources } = context.region;
-  const unknown = ids.find((id) => !sources.some((source) => source.id === id));
-  if (unknown)
-    throw new OperatorError(`No source is named "${unknown}". "arts-events sources" lists them.`);
-  const candidates = flags.due ? await readDueSources(context) : sources;
+  const candidates = flags.due ? await readDueSources(context) : context.region.sources;
   return candidates.filter((source) => {
     const isNamed = ids.includes(source.id);
     if (ids.length > 0 && !isNamed) return false;
@@ -62,29 +62,39 @@ async function summarize(
   }
 }
 
-async function run(context: Context, ids: string[], flags: CollectFlags): Promise<void> {
-  // Loaded on demand, so that a serving process holds no HTTP client or image library.
-  const { createLiveNetwork } = await import('@arts-events/collector/fetch/live');
-  const { collect } = await import('../collection/collect');
-  const { clock, settings } = context;
-  const sources = await chooseSources(context, ids, flags);
+async function run(context: Context, sources: Source[], ways: Ways, flags: CollectFlags) {
+  if (sources.length > 0) printLine(`Collecting from ${count(sources.length, 'source')}…`);
+  const result = await collect(context, {
+    ...ways,
+    sources,
+    isScheduled: flags.due,
+    isRefresh: flags.refresh,
+    report: printLine,
+  });
+  if (sources.length > 0 || result.changedEventCount > 0 || !flags.due) {
+    await summarize(context, result, sources.length - result.checks.size);
+  }
+}
+
+/** The database is opened last, so that a mistake in the command leaves nothing behind. */
+async function start(ids: string[], flags: CollectFlags): Promise<void> {
+  const settings = readSettings(flags);
+  const clock = clockOf(settings);
+  const region = await loadCatalog(settings.catalogDir);
+  const unknown = ids.find((id) => !region.sources.some((source) => source.id === id));
+  if (unknown)
+    throw new OperatorError(`No source is named "${unknown}". "arts-events sources" lists them.`);
   const direct = flags.replay
     ? await createReplayNetwork(flags.replay, clock())
     : createLiveNetwork({ clock, env: process.env, contactUrl: settings.publicUrl });
   const recorder = flags.record ? await createRecorder(direct, flags.record) : null;
-  if (sources.length > 0) printLine(`Collecting from ${count(sources.length, 'source')}…`);
+  const ways = { network: recorder?.network ?? direct, imageNetwork: direct };
   try {
-    const result = await collect(context, {
-      sources,
-      network: recorder?.network ?? direct,
-      imageNetwork: direct,
-      isScheduled: flags.due,
-      isRefresh: flags.refresh,
-      report: printLine,
-    });
-    if (sources.length > 0 || result.changedEventCount > 0 || !flags.due) {
-      await summarize(context, result, sources.length - result.checks.size);
-    }
+    await withContext(
+      settings,
+      async (context) => run(context, await chooseSources(context, ids, flags), ways, flags),
+      { region },
+    );
   } finally {
     await recorder?.save();
   }
@@ -101,6 +111,4 @@ export const collectCommand = new Command('collect')
   .option('--due', 'fetch only the sources whose time has come')
   .option('--refresh', 'read every page again, even one that has not changed')
   .addOption(nowOption())
-  .action((ids: string[], flags: CollectFlags) =>
-    withContext(readSettings(flags), (context) => run(context, ids, flags)),
-  );
+  .action(start);

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import manifest from '../../../../package.json';
 import { isOutage } from '../db/outage';
-import { codeOf } from '../errors';
+import { codeOf, reasonOf } from '../errors';
 
 const program = new Command('arts-events')
   .version(manifest.version)
@@ -22,8 +22,20 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
 
 function lineFor(error: unknown): string {
   const message = (error instanceof Error && error.message) || codeOf(error) || String(error);
-  return isOutage(error) ? `The database cannot be used: ${message}` : message;
+  if (/^SQLITE_(NOTADB|CORRUPT)/.test(codeOf(error))) {
+    return `arts-events.db in the data folder is damaged (${message}). Restore a backup.`;
+  }
+  if (isOutage(error)) return `The database cannot be used: ${message}`;
+  if (error instanceof Error && 'syscall' in error && 'path' in error) {
+    return `${String(error.path)} cannot be used: ${reasonOf(error)}.`;
+  }
+  return message;
 }
+
+// A reader such as `head` may leave early, which is no reason to stop.
+process.stdout.on('error', (error) => {
+  if (codeOf(error) !== 'EPIPE') throw error;
+});
 
 try {
   const named = Object.entries(COMMANDS).find(([name]) => name === process.argv[2]);

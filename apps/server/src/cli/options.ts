@@ -1,7 +1,7 @@
 import { Option } from 'commander';
 
 export const dataDirOption = () =>
-  new Option('--data-dir <dir>', 'the folder for the database and images');
+  new Option('--data-dir <dir>', 'the folder for the embedded database');
 
 export const nowOption = () =>
   new Option('--now <time>', 'start the clock at this time, such as 2026-06-15T12:00:00-04:00');

@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { createLiveNetwork } from '@arts-events/collector/fetch/live';
 import type { Listing } from '@arts-events/collector/listing';
 import { firstRequest, readResponse } from '@arts-events/collector/readers/read';
 import type { ReadContext, SourceResponse } from '@arts-events/collector/readers/reader';
@@ -9,8 +9,8 @@ import { lastDateOf } from '@arts-events/domain/schedule';
 import { dateAt, REGION_ZONE } from '@arts-events/domain/time';
 import { Command } from 'commander';
 import { count } from '../collection/progress';
-import { OperatorError } from '../errors';
-import { readSettings } from '../settings';
+import { OperatorError, readNamedFile } from '../errors';
+import { clockOf, readSettings } from '../settings';
 import { nowOption } from './options';
 import { printJson, printLine, printTable } from './terminal';
 
@@ -26,14 +26,14 @@ async function load(
   context: ReadContext,
 ): Promise<SourceResponse> {
   if (/^(?:https?|webcal):\/\//i.test(target)) {
-    const { createLiveNetwork } = await import('@arts-events/collector/fetch/live');
+    if (!URL.canParse(target)) throw new OperatorError(`${target} is not a whole address.`);
     const address = target.replace(/^webcal/i, 'https');
     const fetch = createLiveNetwork({ clock: () => context.now })({ url: address, apiKey: null });
     return fetch(firstRequest(address, null, context));
   }
   if (url !== undefined && !URL.canParse(url))
     throw new OperatorError('--url must be a whole address, such as https://example.org/events');
-  const body = await readFile(target);
+  const body = readNamedFile(target);
   return {
     body,
     contentType: '',
@@ -57,8 +57,8 @@ function rowOf(listing: Listing): string[] {
 }
 
 async function read(target: string, flags: ReadFlags): Promise<void> {
-  const { clockOffsetMs } = readSettings({ now: flags.now });
-  const context = { now: new Date(Date.now() + clockOffsetMs), timeZone: REGION_ZONE };
+  const clock = clockOf(readSettings({ now: flags.now }));
+  const context = { now: clock(), timeZone: REGION_ZONE };
   const reading = readResponse(await load(target, flags, context), context);
   if (flags.json) return printJson(reading);
   printTable(reading.listings.toSorted((a, b) => +a.startsAt - +b.startsAt).map(rowOf));

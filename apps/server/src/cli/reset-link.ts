@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { createResetLink } from '../auth/reset';
 import { emailSchema } from '../auth/schemas';
 import { withContext } from '../context';
+import { assertExists, locationOf } from '../db/database';
 import { OperatorError } from '../errors';
 import { type Flags, readSettings } from '../settings';
 import { dataDirOption, portOption } from './options';
@@ -15,9 +16,9 @@ export const resetLinkCommand = new Command('reset-link')
   .addOption(portOption())
   .action(async (typed: string, flags: Flags) => {
     const email = emailSchema.validateSync(typed);
-    const link = await withContext(readSettings(flags), (context) =>
-      createResetLink(context, email),
-    );
+    const settings = readSettings(flags);
+    assertExists(locationOf(settings));
+    const link = await withContext(settings, (context) => createResetLink(context, email));
     if (!link) throw new OperatorError(`No account has the email ${email}.`);
     console.log(link);
   });

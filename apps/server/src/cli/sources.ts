@@ -3,6 +3,7 @@ import {
   type CatalogVenue,
   EVIDENCE_LEVELS,
 } from '@arts-events/collector/catalog/catalog';
+import { loadCatalog } from '@arts-events/collector/catalog/load';
 import { REGIONS, VENUE_KINDS } from '@arts-events/domain/records';
 import { clockTimeAt, dateAt } from '@arts-events/domain/time';
 import { Command } from 'commander';
@@ -70,10 +71,10 @@ export const sourcesCommand = new Command('sources')
   .description('show each source’s health, and the coverage of the region')
   .option('--json', 'print a row for each source')
   .addOption(dataDirOption())
-  .action((flags: Flags & { json?: boolean }) =>
-    withContext(readSettings(flags), async (context) => {
-      const rows = await readSourceRows(context);
-      if (flags.json) printJson(rows);
-      else printSources(rows, context.region);
-    }),
-  );
+  .action(async (flags: Flags & { json?: boolean }) => {
+    const settings = readSettings(flags);
+    const region = await loadCatalog(settings.catalogDir);
+    const rows = await withContext(settings, readSourceRows, { region });
+    if (flags.json) printJson(rows);
+    else printSources(rows, region);
+  });

@@ -1,6 +1,7 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { type Dialect, Kysely } from 'kysely';
+import { OperatorError } from '../errors';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
@@ -18,6 +19,13 @@ export const embeddedFileOf = (dataDir: string): string => join(dataDir, 'arts-e
 export function locationOf(settings: Pick<Settings, 'databaseUrl' | 'dataDir'>): DatabaseLocation {
   const { databaseUrl, dataDir } = settings;
   return databaseUrl ? { url: databaseUrl } : { file: embeddedFileOf(dataDir) };
+}
+
+/** For a command that would otherwise make an empty database in a mistyped folder. */
+export function assertExists(location: DatabaseLocation): void {
+  if ('file' in location && !existsSync(location.file)) {
+    throw new OperatorError(`There is no database at ${location.file}.`);
+  }
 }
 
 async function connectAndMigrate(dialect: Dialect): Promise<Database> {

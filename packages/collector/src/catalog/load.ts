@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { instantOf } from '@arts-events/domain/time';
 import type { InferType } from 'yup';
-import { READER_IDS } from '../readers/read';
 import type { Catalog, CatalogVenue, Correction, Source } from './catalog';
 import { type Entry, readEntries } from './catalog-file';
 import { correctionSchema, neighborhoodSchema, sourceSchema, venueSchema } from './schemas';
@@ -22,12 +21,15 @@ function toVenue(
   return { ...rest, neighborhoodId: neighborhood, addressText: address, sourceUrl: website };
 }
 
-function toSource({ fields, fail }: Entry<InferType<typeof sourceSchema>>, venueIds: Ids): Source {
+function toSource(
+  { fields, fail }: Entry<InferType<typeof sourceSchema>>,
+  venueIds: Ids,
+  readerIds: string[] | null,
+): Source {
   const { venue, venues, role, mixed, skipTitles, ...rest } = fields;
   const served = [...new Set(venue === null ? venues : [venue, ...venues])];
   for (const id of served) if (!venueIds.has(id)) fail(`venues.yaml has no "${id}"`);
-  const readerIds: readonly string[] = READER_IDS;
-  if (rest.reader !== null && !readerIds.includes(rest.reader)) {
+  if (readerIds && rest.reader !== null && !readerIds.includes(rest.reader)) {
     fail(`there is no reader "${rest.reader}"; the readers are ${readerIds.join(', ')}`);
   }
   return {
@@ -53,7 +55,12 @@ function toCorrection(
   return { eventId: fields.id, remove: fields.remove, set };
 }
 
-export async function loadCatalog(directory: string): Promise<Catalog> {
+/** Checking the sources' readers loads every one of them, which a process that only serves can spare. */
+export async function loadCatalog(
+  directory: string,
+  { checksReaders = true } = {},
+): Promise<Catalog> {
+  const readerIds = checksReaders ? (await import('../readers/read')).READER_IDS : null;
   const path = (name: string) => join(directory, `${name}.yaml`);
   const neighborhoods = (await readEntries(path('neighborhoods'), neighborhoodSchema)).map(
     ({ fields }) => fields,
@@ -71,7 +78,7 @@ export async function loadCatalog(directory: string): Promise<Catalog> {
     directory,
     neighborhoods,
     venues,
-    sources: sources.map((entry) => toSource(entry, venueIds)),
+    sources: sources.map((entry) => toSource(entry, venueIds, readerIds)),
     corrections: corrections.map((entry) => toCorrection(entry, venueIds)),
   };
 }

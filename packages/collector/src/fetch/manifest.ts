@@ -19,10 +19,11 @@ export type Capture = InferType<typeof captureSchema>;
 export async function readManifest(file: string): Promise<Capture[]> {
   try {
     return await array(captureSchema)
+      .typeError('it must be a list')
       .required()
       .validate(JSON.parse(await readFile(file, 'utf8')));
   } catch (error) {
-    const reason = describeError(error).slice(0, 200);
+    const reason = describeError(error).replace(/\s+/g, ' ').slice(0, 200);
     throw new Error(`${file} is not a manifest of captures: ${reason}`, { cause: error });
   }
 }
