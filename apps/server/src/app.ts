@@ -1,13 +1,14 @@
-import { readFileSync } from 'node:fs';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import yupPlugin, { jsonSchemaTransformer, type YupTypeProvider } from 'fastify-type-provider-yup';
+import { noteUse } from './auth/sessions';
 import type { Context } from './context';
 import { HttpError } from './errors';
 import { ROUTES } from './features';
 import { CACHE_REVALIDATE } from './http/caching';
+import { readCertificate } from './http/certificate';
 import { answerFailure } from './http/failures';
 import type { App } from './http/routes';
 import { addSafety } from './http/safety';
@@ -26,9 +27,7 @@ function createServer({ settings: { certificate, trustedProxies }, log }: Contex
     routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: answerFailure,
-    ...(certificate && {
-      https: { cert: readFileSync(certificate.certFile), key: readFileSync(certificate.keyFile) },
-    }),
+    ...(certificate && { https: readCertificate(certificate) }),
   }).withTypeProvider<YupTypeProvider>();
 }
 
@@ -56,6 +55,7 @@ export async function buildApp(context: Context): Promise<App> {
   });
   app.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
     request.log.debug({ req: request, statusCode, ms: Math.round(elapsedTime) }, 'Answered');
+    if (request.session) noteUse(context, request.session);
     done();
   });
   await addSafety(app, context.settings);

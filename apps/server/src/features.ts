@@ -17,6 +17,7 @@ import { placeRoutes } from './places/routes';
 import { preferenceRoutes } from './preferences/routes';
 import { crowdJob } from './ranking/stats';
 import { reactionRoutes } from './reactions/routes';
+import { retentionJob } from './retention/job';
 import { searchRoutes } from './search/routes';
 import { statusRoutes } from './status/routes';
 import { tasteRoutes } from './taste/routes';
@@ -44,4 +45,4 @@ export const ROUTES: Routes[] = [
   webRoutes,
 ];
 
-export const JOBS: Job[] = [tasteJob, crowdJob, alertJob, erasureJob];
+export const JOBS: Job[] = [tasteJob, crowdJob, alertJob, erasureJob, retentionJob];

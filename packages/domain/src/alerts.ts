@@ -69,7 +69,22 @@ export function strongMatches(
     .filter((event) => ranking.ceiling(event) >= ALERT_THRESHOLD)
     .map((event) => ({ event, match: ranking.match(event) }))
     .filter(({ match }) => match.exclusion === null && match.score >= ALERT_THRESHOLD)
-    .sort((a, b) => b.match.score - a.match.score || b.match.affinity - a.match.affinity);
+    .sort(
+      (a, b) =>
+        b.match.score - a.match.score ||
+        b.match.affinity - a.match.affinity ||
+        msOf(a.event.startsAt) - msOf(b.event.startsAt),
+    );
+}
+
+/** A new weekly series is one piece of news, however many dates it brings. */
+export function firstOfEachSeries(matches: AlertMatch[]): AlertMatch[] {
+  const firsts = new Map<string, AlertMatch>();
+  for (const match of matches) {
+    const key = match.event.seriesKey ?? match.event.id;
+    if (!firsts.has(key)) firsts.set(key, match);
+  }
+  return [...firsts.values()];
 }
 
 export function alertText(

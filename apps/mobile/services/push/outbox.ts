@@ -6,6 +6,7 @@ import { request } from '../../api/client';
 import { readToken } from '../token-storage';
 
 const KEY = 'push-token';
+const UNANSWERED_KEY = 'push-request';
 
 export const readDeviceToken = (): Promise<string | null> => AsyncStorage.getItem(KEY);
 
@@ -18,9 +19,26 @@ export async function keepDeviceToken(askSystem?: () => Promise<string | null>):
   return token;
 }
 
-/** Empties the outbox. It reads no app state, since it also runs with the app closed. */
-export async function takeAlerts(): Promise<Alert[]> {
+async function askForAlerts(): Promise<Alert[]> {
   const [session, token] = await Promise.all([readToken(), readDeviceToken()]);
   if (!session || !token) return [];
-  return request<Alert[]>({ method: 'POST', path: '/alerts/collect', body: { token } }, session);
+  // The server answers a repeated id with the same alerts, so a lost answer loses none.
+  const requestId = (await AsyncStorage.getItem(UNANSWERED_KEY)) ?? randomUUID();
+  await AsyncStorage.setItem(UNANSWERED_KEY, requestId);
+  const body = { token, requestId };
+  const alerts = await request<Alert[]>({ method: 'POST', path: '/alerts/collect', body }, session);
+  await AsyncStorage.removeItem(UNANSWERED_KEY);
+  return alerts;
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/**
+ * Empties the outbox. It reads no app state, since it also runs with the app closed. Callers take
+ * turns, or two would share a request's id and show its alerts twice.
+ */
+export function takeAlerts(): Promise<Alert[]> {
+  const turn = lastTurn.then(askForAlerts, askForAlerts);
+  lastTurn = turn;
+  return turn;
 }

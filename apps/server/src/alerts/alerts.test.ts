@@ -78,6 +78,31 @@ it('fills the cap with the best match first', async () => {
   expect(await titles()).toEqual(['Best']);
 });
 
+it('spends one alert on a new series, for its first date', async () => {
+  const weekly = ['22', '08', '15'].map((date) =>
+    jazz('Jam', { id: date, seriesKey: 'jam', startsAt: `2027-01-${date}T23:00:00.000Z` }),
+  );
+  await announce(...weekly, jazz('Talk', { id: 'talk', category: 'talk' }));
+  await decide();
+  expect((await collect()).map(({ eventId }) => eventId)).toEqual(['08', 'talk']);
+});
+
+it('answers a repeated request with the same alerts, and a new one with none of them', async () => {
+  const ask = async (requestId) =>
+    (
+      await server.request('POST', '/alerts/collect', {
+        token,
+        body: { token: 'phone', requestId },
+      })
+    ).body;
+  await announce(jazz('One'), jazz('Two'));
+  await decide();
+  const lost = await ask('first');
+  expect(lost).toHaveLength(2);
+  expect(await ask('first')).toEqual(lost);
+  expect(await ask('second')).toEqual([]);
+});
+
 it('is silent for weak, blocked, cancelled, begun, unannounced and known events', async () => {
   const [hidden, liked] = [jazz('Hidden'), jazz('Liked')];
   await server.addEvents([jazz('First import')]);

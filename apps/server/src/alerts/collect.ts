@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   type AlertSettings,
   alertText,
@@ -7,8 +8,10 @@ import {
 } from '@arts-events/domain/alerts';
 import type { Alert } from '@arts-events/domain/api';
 import { instantOf } from '@arts-events/domain/time';
+import type { ExpressionBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import type { Tables } from '../db/schema';
 import { withUserLock } from '../db/user-lock';
 import { HttpError } from '../errors';
 import { readMatches } from './matcher';
@@ -17,17 +20,31 @@ import { readAlertSettings } from './settings';
 
 type Waiting = Pick<Alert, 'id' | 'eventId'>;
 
-async function readOutbox(db: Database, deviceId: string): Promise<Waiting[]> {
+interface Collection {
+  deviceId: string;
+  /** Made by the device, and repeated until it gets an answer. */
+  requestId: string;
+}
+
+/** What waits, and what this same request has been handed before. */
+const isFor =
+  ({ deviceId, requestId }: Collection) =>
+  (eb: ExpressionBuilder<Tables, 'alert_outbox'>) =>
+    eb('push_token_id', '=', deviceId).and(
+      eb('request_id', 'is', null).or('request_id', '=', requestId),
+    );
+
+async function readOutbox(db: Database, collection: Collection): Promise<Waiting[]> {
   const device = await db
     .selectFrom('push_tokens')
     .select('id')
-    .where('id', '=', deviceId)
+    .where('id', '=', collection.deviceId)
     .executeTakeFirst();
   if (!device) throw new HttpError(404, 'This device is not registered for alerts.');
   return db
     .selectFrom('alert_outbox')
+    .where(isFor(collection))
     .innerJoin('sent_notifications', 'sent_notifications.id', 'alert_outbox.notification_id')
-    .where('push_token_id', '=', deviceId)
     .select(['id', 'event_id as eventId'])
     .execute();
 }
@@ -79,15 +96,26 @@ async function deliverUnderCap(
   return alerts.filter((alert) => counted.has(alert.id) || added.includes(alert));
 }
 
+/** Of all that the device has taken, only this answer can still be asked for again. */
+async function keepOnly(transaction: Database, { deviceId }: Collection, answer: Alert[]) {
+  const taken = transaction
+    .deleteFrom('alert_outbox')
+    .where('push_token_id', '=', deviceId)
+    .where('request_id', 'is not', null);
+  const ids = answer.map(({ id }) => id);
+  await (ids.length > 0 ? taken.where('notification_id', 'not in', ids) : taken).execute();
+}
+
 /** A device may collect days late, so every rule is applied again. Quiet hours keep the outbox. */
 export async function collectAlerts(
   context: Context,
   userId: string,
-  token: string,
+  { token, requestId = randomUUID() }: { token: string; requestId?: string },
 ): Promise<Alert[]> {
   const { db } = context;
-  const [deviceId, now] = [pushTokenId(userId, token), context.clock()];
-  const waiting = await readOutbox(db, deviceId);
+  const now = context.clock();
+  const collection = { deviceId: pushTokenId(userId, token), requestId };
+  const waiting = await readOutbox(db, collection);
   if (waiting.length === 0) return [];
   const settings = (await readAlertSettings(db, [userId]))(userId);
   if (settings.enabled && isQuietAt(settings, now)) return [];
@@ -95,8 +123,9 @@ export async function collectAlerts(
 
   return withUserLock(db, userId, async (transaction) => {
     const taken = await transaction
-      .deleteFrom('alert_outbox')
-      .where('push_token_id', '=', deviceId)
+      .updateTable('alert_outbox')
+      .set({ request_id: requestId })
+      .where(isFor(collection))
       .where(
         'notification_id',
         'in',
@@ -105,6 +134,8 @@ export async function collectAlerts(
       .returning('notification_id')
       .execute();
     const ours = alerts.filter(({ id }) => taken.some((row) => row.notification_id === id));
-    return deliverUnderCap(transaction, userId, ours, settings, now);
+    const delivered = await deliverUnderCap(transaction, userId, ours, settings, now);
+    await keepOnly(transaction, collection, delivered);
+    return delivered;
   });
 }

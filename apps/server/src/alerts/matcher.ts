@@ -1,6 +1,7 @@
 import {
   type AlertMatch,
   type AlertReader,
+  firstOfEachSeries,
   isAlertable,
   strongMatches,
 } from '@arts-events/domain/alerts';
@@ -31,8 +32,7 @@ export async function readMatches(
     const events = new Set(
       eventIds.map((id) => snapshot.event(id)).filter((event) => event !== undefined),
     );
-    return strongMatches([...events], reader, snapshot.places.neighborhoodOf).filter(({ event }) =>
-      isAlertable(event, now),
-    );
+    const matches = strongMatches([...events], reader, snapshot.places.neighborhoodOf);
+    return firstOfEachSeries(matches.filter(({ event }) => isAlertable(event, now)));
   };
 }

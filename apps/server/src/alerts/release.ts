@@ -8,6 +8,7 @@ import {
 import { instantOf } from '@arts-events/domain/time';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { lockUsers } from '../db/user-lock';
 import { forEachBatch } from './batches';
 import { type MatchesOf, readMatches } from './matcher';
 import { recipients } from './push-tokens';
@@ -54,12 +55,8 @@ async function takeHeld(transaction: Database, { userIds, now, settingsOf, reche
 }
 
 async function send(transaction: Database, release: Release, sender: AlertSender): Promise<void> {
-  // The lock of `withUserLock`, for a whole batch: it holds the cap even if a lease has lapsed.
-  await transaction
-    .updateTable('users')
-    .set((row) => ({ created_at: row.ref('created_at') }))
-    .where('id', 'in', release.userIds)
-    .execute();
+  // This holds the cap even if a lease has lapsed.
+  await lockUsers(transaction, release.userIds);
   const chosen = await takeHeld(transaction, release);
   if (chosen.length === 0) return;
   const recorded = await transaction

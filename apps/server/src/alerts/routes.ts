@@ -1,5 +1,9 @@
 import type { NotificationPrefs, PushToken } from '@arts-events/domain/records';
-import { notificationPrefsInputSchema, pushTokenInputSchema } from '@arts-events/domain/schemas';
+import {
+  idSchema,
+  notificationPrefsInputSchema,
+  pushTokenInputSchema,
+} from '@arts-events/domain/schemas';
 import { instantOf } from '@arts-events/domain/time';
 import { authenticate, userOf } from '../auth/authenticate';
 import { type Routes, SIGNED_IN } from '../http/routes';
@@ -9,6 +13,7 @@ import { readAlertSettings, saveAlertSettings } from './settings';
 
 const about = { tags: ['Alerts'], security: SIGNED_IN };
 const deviceSchema = pushTokenInputSchema.pick(['token']);
+const collectionSchema = deviceSchema.shape({ requestId: idSchema.optional() });
 
 export const alertRoutes: Routes = (app, context) => {
   const { db, clock } = context;
@@ -54,7 +59,9 @@ export const alertRoutes: Routes = (app, context) => {
 
   app.post(
     '/alerts/collect',
-    { schema: { ...about, summary: 'Hand over and empty a device’s outbox', body: deviceSchema } },
-    (request) => collectAlerts(context, userOf(request).id, request.body.token),
+    {
+      schema: { ...about, summary: 'Hand over a device’s waiting alerts', body: collectionSchema },
+    },
+    (request) => collectAlerts(context, userOf(request).id, request.body),
   );
 };

@@ -5,22 +5,24 @@ import { digestOf } from './secrets';
 /** A route's limit for each network address, which each process counts for itself. */
 export const STRICT_RATE_LIMIT = { rateLimit: { max: 30, timeWindow: MINUTE_MS } };
 
-export const ATTEMPT_LIMITS = {
-  'sign-in': { max: 10, windowMs: 15 * MINUTE_MS },
-  reset: { max: 3, windowMs: HOUR_MS },
-};
+export const SIGN_IN_WINDOW_MS = 15 * MINUTE_MS;
+
+interface Limit {
+  purpose: string;
+  max: number;
+  windowMs: number;
+}
 
 /**
  * Counts a try for this email and says whether it is allowed. It is counted in the database, and
  * before the password is checked, so that the limit holds across processes and parallel guesses.
  */
-export async function takeAttempt(
+async function takeAttempt(
   db: Database,
   email: string,
-  purpose: keyof typeof ATTEMPT_LIMITS,
+  { purpose, max, windowMs }: Limit,
   now: Date,
 ): Promise<boolean> {
-  const { max, windowMs } = ATTEMPT_LIMITS[purpose];
   const key = { email_hash: digestOf(email), purpose };
   await db
     .deleteFrom('auth_attempts')
@@ -39,6 +41,16 @@ export async function takeAttempt(
     .executeTakeFirstOrThrow();
   return attempt_count <= max;
 }
+
+/** One address gets only a share of an account's tries, so that it cannot lock the owner out. */
+export async function takeSignInAttempt(db: Database, email: string, address: string, now: Date) {
+  const take = (purpose: string, max: number) =>
+    takeAttempt(db, email, { purpose, max, windowMs: SIGN_IN_WINDOW_MS }, now);
+  return (await take(`sign-in ${digestOf(`${email} ${address}`)}`, 10)) && take('sign-in', 50);
+}
+
+export const takeResetAttempt = (db: Database, email: string, now: Date) =>
+  takeAttempt(db, email, { purpose: 'reset', max: 3, windowMs: HOUR_MS }, now);
 
 export async function forgetAttempts(db: Database, email: string): Promise<void> {
   await db.deleteFrom('auth_attempts').where('email_hash', '=', digestOf(email)).execute();

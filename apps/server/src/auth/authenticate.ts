@@ -2,12 +2,13 @@ import type { User } from '@arts-events/domain/records';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../db/database';
 import { HttpError } from '../errors';
-import { findSessionUser } from './sessions';
+import { findSession, type Session } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set by `authenticate`, and absent for a guest. */
     user?: User;
+    session?: Session;
   }
 }
 
@@ -22,7 +23,9 @@ export function authenticate(db: Database, mode: 'required' | 'optional') {
   return async (request: FastifyRequest): Promise<void> => {
     if (mode === 'optional' && request.headers.authorization === undefined) return;
     const token = bearerOf(request);
-    request.user = token === undefined ? undefined : await findSessionUser(db, token);
+    const found = token === undefined ? undefined : await findSession(db, token);
+    request.user = found?.user;
+    request.session = found?.session;
     userOf(request);
   };
 }

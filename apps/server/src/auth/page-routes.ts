@@ -41,15 +41,18 @@ function addSignIn(app: App, context: Context): void {
   ];
   for (const { path, schema, page, enter } of ways) {
     app.get(path, step('The form'), ({ query }, reply) => sendPage(reply, page(query)));
-    app.post(path, step('Submit the form, and return to the app with a code'), ({ query }, reply) =>
-      submitForm(reply, {
-        schema,
-        page: (state) => page(query, state),
-        async submit(credentials) {
-          const signedIn = await enter(context, credentials, query.invite);
-          return reply.redirect(await issueCode(context, query, signedIn), 303);
-        },
-      }),
+    app.post(
+      path,
+      step('Submit the form, and return to the app with a code'),
+      ({ query, ip }, reply) =>
+        submitForm(reply, {
+          schema,
+          page: (state) => page(query, state),
+          async submit(credentials) {
+            const signedIn = await enter(context, { ...credentials, address: ip }, query.invite);
+            return reply.redirect(await issueCode(context, query, signedIn), 303);
+          },
+        }),
     );
   }
 }

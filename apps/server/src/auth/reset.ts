@@ -3,7 +3,7 @@ import { createTransport } from 'nodemailer';
 import { findCredentials } from '../account/users';
 import type { Context } from '../context';
 import { APP_NAME } from '../pages/layout';
-import { forgetAttempts, takeAttempt } from './attempts';
+import { forgetAttempts, takeResetAttempt } from './attempts';
 import { hashPassword } from './passwords';
 import { digestOf, randomSecret } from './secrets';
 import { revokeAllAccess } from './sessions';
@@ -31,7 +31,7 @@ export async function mailResetLink(
   smtpUrl: string,
   email: string,
 ): Promise<void> {
-  if (!(await takeAttempt(context.db, email, 'reset', context.clock()))) return;
+  if (!(await takeResetAttempt(context.db, email, context.clock()))) return;
   const link = await createResetLink(context, email);
   if (!link) return;
   const { hostname } = new URL(context.addresses.publicUrl);

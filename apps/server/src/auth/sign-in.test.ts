@@ -93,7 +93,7 @@ describe('signing in', () => {
     );
   });
 
-  it('allows an account ten tries in a quarter of an hour, across processes', async () => {
+  it('allows an address ten tries at an account in a quarter of an hour, across processes', async () => {
     await submit(server, 'sign-up');
     const other = await startOwnServer({ db: server.db });
     const guesses = Array.from({ length: 11 }, (_, at) =>
@@ -103,6 +103,17 @@ describe('signing in', () => {
     expect((await submit(server, 'sign-in')).status).toBe(429);
     server.setNow('2027-01-06T17:15:00Z');
     expect((await submit(server, 'sign-in')).status).toBe(303);
+  });
+
+  it('lets one address lock nobody else out, and stops guesses from many at fifty', async () => {
+    await submit(server, 'sign-up');
+    const tryFrom = (host, password) =>
+      postForm(server, `/auth/sign-in?${authQuery()}`, { ...ADA, password }, `127.0.0.${host}`);
+    const guess = (count, hostOf) =>
+      statusesOf(Array.from({ length: count }, (_, at) => tryFrom(hostOf(at), 'wrong')));
+    await guess(60, () => 2);
+    expect((await tryFrom(3, ADA.password)).status).toBe(303);
+    expect(await guess(51, (at) => 10 + at)).toEqual([...Array(50).fill(400), 429]);
   });
 
   it('limits each address', async () => {

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@arts-events/domain/time';
 import { createUser, findCredentials } from '../account/users';
 import type { Context } from '../context';
 import { acceptInvite, type InviteOutcome } from '../invites/queries';
-import { ATTEMPT_LIMITS, forgetAttempts, takeAttempt } from './attempts';
+import { forgetAttempts, SIGN_IN_WINDOW_MS, takeSignInAttempt } from './attempts';
 import { FormRefusal } from './form';
 import { hashPassword, verifyPassword } from './passwords';
 import type { Credentials } from './schemas';
@@ -12,13 +12,18 @@ export interface SignedIn {
   invite: InviteOutcome | null;
 }
 
+interface Attempt extends Credentials {
+  /** The network address that it came from. */
+  address: string;
+}
+
 async function checkPassword(
   { db, clock }: Context,
-  { email, password }: Credentials,
+  { email, password, address }: Attempt,
   mismatch: FormRefusal,
 ): Promise<SignedIn> {
-  if (!(await takeAttempt(db, email, 'sign-in', clock()))) {
-    const minutes = ATTEMPT_LIMITS['sign-in'].windowMs / MINUTE_MS;
+  if (!(await takeSignInAttempt(db, email, address, clock()))) {
+    const minutes = SIGN_IN_WINDOW_MS / MINUTE_MS;
     const advice = `Too many tries. Wait ${minutes} minutes, or reset your password.`;
     throw new FormRefusal(429, 'password', advice);
   }
@@ -29,21 +34,21 @@ async function checkPassword(
   return { userId: account.userId, invite: null };
 }
 
-export function signIn(context: Context, credentials: Credentials): Promise<SignedIn> {
+export function signIn(context: Context, attempt: Attempt): Promise<SignedIn> {
   const mismatch = new FormRefusal(400, 'password', 'That email and password don’t match.');
-  return checkPassword(context, credentials, mismatch);
+  return checkPassword(context, attempt, mismatch);
 }
 
 /** Someone who already has this account and its password is signed in, and uses up no invite. */
 export async function signUp(
   context: Context,
-  credentials: Credentials,
+  attempt: Attempt,
   inviteToken: string | undefined,
 ): Promise<SignedIn> {
-  const passwordHash = await hashPassword(credentials.password);
+  const passwordHash = await hashPassword(attempt.password);
   const now = context.clock();
   const created = await context.db.transaction().execute(async (transaction) => {
-    const user = await createUser(transaction, { email: credentials.email, passwordHash }, now);
+    const user = await createUser(transaction, { email: attempt.email, passwordHash }, now);
     if (!user) return null;
     const invite = inviteToken ? await acceptInvite(transaction, inviteToken, user.id, now) : null;
     return { userId: user.id, invite };
@@ -54,5 +59,5 @@ export async function signUp(
     'email',
     'That email already has an account. Sign in instead.',
   );
-  return checkPassword(context, credentials, taken);
+  return checkPassword(context, attempt, taken);
 }

@@ -75,6 +75,29 @@ async function readChangedIds(db: Database, sinceRevision: number) {
   return { merges, ids: rows.map(({ id }) => id) };
 }
 
+/** A deleted row leaves no revision behind, so it shows only in the count. */
+async function dropForgotten(
+  db: Database,
+  events: Map<string, DatedEvent>,
+  aliases: Map<string, string>,
+): Promise<void> {
+  const { count } = await db
+    .selectFrom('events')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  if (count >= events.size) return;
+  // A merge may have deleted a row since the aliases were read, and its id must go on working.
+  const rows = await db
+    .selectFrom('events')
+    .select('id')
+    .unionAll(db.selectFrom('event_aliases').select('id'))
+    .execute();
+  const stored = new Set(rows.map(({ id }) => id));
+  for (const known of [events, aliases]) {
+    for (const id of known.keys()) if (!stored.has(id)) known.delete(id);
+  }
+}
+
 /**
  * Reads what has changed, in slices so that requests go on between them. Unchanged events stay the
  * same objects, and keep whatever has been worked out about them.
@@ -97,5 +120,6 @@ export async function updateContents(db: Database, known: Contents): Promise<Con
     }
     await yieldToRequests();
   }
+  await dropForgotten(db, events, aliases);
   return { revision, readCount: known.readCount + merges.length + ids.length, events, aliases };
 }

@@ -13,6 +13,15 @@ export async function readRevision(db: Database): Promise<number> {
   return row.revision;
 }
 
+export async function raiseRevision(transaction: Database): Promise<number> {
+  const { revision } = await transaction
+    .updateTable('publication')
+    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+  return revision;
+}
+
 /** Events of any date and status, keyed by the id asked for. A merged id gives its successor. */
 export async function findEvents(db: Database, ids: string[]): Promise<Map<string, ArtsEvent>> {
   const found = new Map<string, ArtsEvent>();
@@ -69,11 +78,7 @@ export async function saveEvents(
   { announcedAt = null }: { announcedAt?: Instant | null } = {},
 ): Promise<void> {
   await db.transaction().execute(async (transaction) => {
-    const { revision } = await transaction
-      .updateTable('publication')
-      .set((eb) => ({ revision: eb('revision', '+', 1) }))
-      .returning('revision')
-      .executeTakeFirstOrThrow();
+    const revision = await raiseRevision(transaction);
     for (const batch of inBatches(events)) {
       const writes = batch.map((event) => ({
         event,

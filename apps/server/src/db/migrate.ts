@@ -4,6 +4,7 @@ import * as events from './migrations/0001-events';
 import * as accounts from './migrations/0002-accounts';
 import * as taste from './migrations/0003-taste';
 import * as leases from './migrations/0004-leases';
+import * as receipts from './migrations/0005-receipts';
 import type { Tables } from './schema';
 
 /** Listed by hand, since a bundle has no folder to read. A released migration never changes. */
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002-accounts': accounts,
   '0003-taste': taste,
   '0004-leases': leases,
+  '0005-receipts': receipts,
 };
 
 /** Pending migrations run in one transaction, and a second process waits for the first. */

@@ -48,3 +48,12 @@ it('lets nobody else read, change or delete a filter', async () => {
   expect(await list()).toMatchObject([{ name: 'Mine' }]);
   expect((await server.request('GET', '/filters')).status).toBe(401);
 });
+
+it('refuses an unknown neighborhood, unless the filter already had it', async () => {
+  const body = { id: 'mine', name: 'Mine', neighborhoodIds: ['gone'] };
+  expect([(await save(body)).status, await list()]).toEqual([400, []]);
+  await save({ ...body, neighborhoodIds: ['shaw'] });
+  await server.db.updateTable('saved_filters').set({ neighborhood_ids: '["gone"]' }).execute();
+  await server.request('PUT', '/filters/mine', { token, body: { ...body, name: 'Renamed' } });
+  expect(await list()).toMatchObject([{ name: 'Renamed' }]);
+});

@@ -7,7 +7,8 @@ import { deleteSavedFilter, listSavedFilters, saveFilter } from './store';
 const about = { tags: ['Saved filters'], security: SIGNED_IN };
 const params = object({ id: idSchema });
 
-export const filterRoutes: Routes = (app, { db }) => {
+export const filterRoutes: Routes = (app, context) => {
+  const { db } = context;
   app.addHook('onRequest', authenticate(db, 'required'));
 
   app.get('/filters', { schema: { ...about, summary: 'Saved filters, oldest first' } }, (request) =>
@@ -17,14 +18,19 @@ export const filterRoutes: Routes = (app, { db }) => {
   app.post(
     '/filters',
     { schema: { ...about, summary: 'Save a filter; a repeat of its id changes nothing', body } },
-    (request) => saveFilter(db, userOf(request).id, request.body, 'keep'),
+    (request) => saveFilter(context, userOf(request).id, request.body, 'keep'),
   );
 
   app.put(
     '/filters/:id',
     { schema: { ...about, summary: 'Save or replace a filter', params, body } },
     (request) =>
-      saveFilter(db, userOf(request).id, { ...request.body, id: request.params.id }, 'replace'),
+      saveFilter(
+        context,
+        userOf(request).id,
+        { ...request.body, id: request.params.id },
+        'replace',
+      ),
   );
 
   app.delete(

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Category, SavedFilter } from '@arts-events/domain/records';
 import { savedFilterRefusal } from '@arts-events/domain/saved-filters';
 import type { SavedFilterInput } from '@arts-events/domain/schemas';
+import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { SavedFiltersTable } from '../db/tables/accounts';
 import { withUserLock } from '../db/user-lock';
 import { HttpError } from '../errors';
+import { assertKnown } from '../places/assert-known';
 
 const toFilter = (row: SavedFiltersTable): SavedFilter => ({
   id: row.id,
@@ -46,7 +48,7 @@ export async function findSavedFilter(
 
 /** A filter that already has this id is replaced, or else kept and answered as it is. */
 export function saveFilter(
-  db: Database,
+  { db, catalog }: Context,
   userId: string,
   { id = randomUUID(), ...input }: SavedFilterInput,
   ifExists: 'replace' | 'keep',
@@ -57,6 +59,10 @@ export function saveFilter(
     if (existing && ifExists === 'keep') return toFilter(existing);
     const refusal = savedFilterRefusal({ id, name: input.name }, saved);
     if (refusal) throw new HttpError(409, refusal);
+    // A neighborhood that has left the catalog must not stop its filter from being renamed.
+    const savedIds = existing ? toFilter(existing).neighborhoodIds : [];
+    const addedIds = input.neighborhoodIds.filter((one) => !savedIds.includes(one));
+    assertKnown(catalog.places, 'neighborhood', addedIds);
 
     if (input.isDefault) {
       await transaction

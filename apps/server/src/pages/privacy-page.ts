@@ -16,7 +16,7 @@ export function privacyPage({ smtpUrl, tileUrl }: Pick<Settings, 'smtpUrl' | 'ti
       <h2>What we store</h2>
       <p>Nothing about a guest. With an account:</p>
       ${list(
-        'Your email address, a one-way hash of your password, and when you signed up and signed in.',
+        'Your email address, a one-way hash of your password, and when you signed up, signed in and, to within a week, last used the app.',
         'Your likes, dislikes and hidden events, the categories and places you chose, your taste description and your saved filters.',
         'Which events you added to a calendar, with an id for that device and entry. Nothing else in your calendar reaches us.',
         'Your alert settings, a token for each device that gets alerts, the events that matched you strongly, and the alerts we sent.',
@@ -24,8 +24,8 @@ export function privacyPage({ smtpUrl, tileUrl }: Pick<Settings, 'smtpUrl' | 'ti
       )}
       <p>
         Your location never reaches us. To slow password guessing, we count recent requests by
-        network address, in memory, and recent tries by a hash of the email typed, for about an hour
-        at most.
+        network address, in memory, and recent tries by a hash of the email typed and of that
+        address, for about an hour at most.
       </p>
       <h2>Who sees it</h2>
       ${list(

@@ -19,8 +19,9 @@ export function authQuery(changes = {}) {
   return new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined));
 }
 
-export const postForm = (server, path, fields) =>
+export const postForm = (server, path, fields, remoteAddress) =>
   server.request('POST', path, {
+    remoteAddress,
     body: String(new URLSearchParams(fields)),
     headers: { 'content-type': 'application/x-www-form-urlencoded' },
   });

@@ -14,6 +14,8 @@ export interface SessionsTable {
   token_hash: string;
   user_id: string;
   created_at: Instant;
+  /** To within a week. Null until the session is that old. */
+  used_at: Instant | null;
 }
 
 export interface AuthCodesTable {
@@ -34,7 +36,8 @@ export interface PasswordResetsTable {
 /** Counts tries by email, whether or not it has an account, so that a refusal gives nothing away. */
 export interface AuthAttemptsTable {
   email_hash: string;
-  purpose: 'sign-in' | 'reset';
+  /** What is counted: `reset`, `sign-in`, or `sign-in` with a digest of the network address. */
+  purpose: string;
   attempt_count: number;
   expires_at: Instant;
 }
@@ -113,6 +116,8 @@ export interface SentNotificationsTable {
 export interface AlertOutboxTable {
   push_token_id: string;
   notification_id: string;
+  /** The request that it was handed to, which may be repeated. Null while it waits. */
+  request_id: string | null;
 }
 
 export interface AccountsTables {
