@@ -13,9 +13,12 @@ export const performerTerm = (name: string): Term => `performer:${slugOf(name)}`
 export const venueTerm = (venueId: string): Term => `venue:${venueId}`;
 export const seriesTerm = (seriesKey: string): Term => `series:${seriesKey}`;
 
-const PREFIXED_KINDS = ['category', 'performer', 'venue', 'series'] as const;
+const KINDS_BY_PREFIX = new Map(
+  (['category', 'performer', 'venue', 'series'] as const).map((kind) => [`${kind}:`, kind]),
+);
 
 export function splitTerm(term: Term): { kind: TermKind; id: string } {
-  const kind = PREFIXED_KINDS.find((prefix) => term.startsWith(`${prefix}:`));
-  return kind ? { kind, id: term.slice(kind.length + 1) } : { kind: 'tag', id: term };
+  const prefix = term.slice(0, term.indexOf(':') + 1);
+  const kind = KINDS_BY_PREFIX.get(prefix);
+  return kind ? { kind, id: term.slice(prefix.length) } : { kind: 'tag', id: term };
 }

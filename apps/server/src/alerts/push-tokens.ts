@@ -28,5 +28,11 @@ export const recipients = (db: Database) =>
   activeUsers(db)
     .leftJoin('notification_prefs', 'notification_prefs.user_id', 'users.id')
     .where((eb) => eb('enabled', 'is', null).or('enabled', '=', 1))
-    .where('users.id', 'in', db.selectFrom('push_tokens').select('user_id'))
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('push_tokens')
+          .select('push_tokens.id')
+          .whereRef('push_tokens.user_id', '=', 'users.id'),
+      ),
+    )
     .select('users.id');

@@ -1,3 +1,4 @@
+import { MAX_DAILY_CAP } from '@arts-events/domain/schemas';
 import { DAY_MS, instantOf } from '@arts-events/domain/time';
 import { inBatches } from '../collection/batches';
 import type { Context } from '../context';
@@ -11,7 +12,7 @@ import type { AlertSender } from './sender';
 const NEWS_LIFETIME_MS = 2 * DAY_MS;
 
 /**
- * Holds an alert for each strong match between a person and a newly announced event. Events are
+ * Holds each person's best matches among the new events, as many as any cap could admit. Events are
  * marked as scored last, so a run that is cut short is repeated, which changes nothing.
  */
 export async function scoreAnnouncements(context: Context, sender: AlertSender): Promise<void> {
@@ -26,16 +27,19 @@ export async function scoreAnnouncements(context: Context, sender: AlertSender):
 
   await context.catalog.refresh();
   const eventIds = announced.map((row) => row.event_id);
-  await forEachBatch(await recipients(db).execute(), async (userIds) => {
+  // In id order, each batch reads and writes neighboring pages of the users' indexes.
+  await forEachBatch(await recipients(db).orderBy('users.id').execute(), async (userIds) => {
     const matchesOf = await readMatches(context, userIds);
     const held = { computed_at: instantOf(clock()), is_held: 1 };
     const rows = userIds.flatMap((userId) =>
-      matchesOf(userId, eventIds).map(({ event, match }) => ({
-        user_id: userId,
-        event_id: event.id,
-        score: match.score,
-        ...held,
-      })),
+      matchesOf(userId, eventIds)
+        .slice(0, MAX_DAILY_CAP)
+        .map(({ event, match }) => ({
+          user_id: userId,
+          event_id: event.id,
+          score: match.score,
+          ...held,
+        })),
     );
     for (const batch of inBatches(rows)) {
       await db

@@ -11,10 +11,19 @@ export { termLabel, type VenueNameOf } from './labels';
 const byLiking = (a: Opinion, b: Opinion) => +b.isStreak - +a.isStreak || b.weight - a.weight;
 const byAversion = (a: Opinion, b: Opinion) => +b.isRejected - +a.isRejected || a.weight - b.weight;
 
-const liked = (opinions: Opinion[]) =>
-  opinions.filter(({ weight, isStreak }) => weight > 0 || isStreak).sort(byLiking);
+const isLiked = ({ weight, isStreak }: Opinion) => weight > 0 || isStreak;
+const liked = (opinions: Opinion[]) => opinions.filter(isLiked).sort(byLiking);
 const disliked = (opinions: Opinion[]) =>
   opinions.filter(({ weight, isRejected }) => weight < 0 || isRejected).sort(byAversion);
+
+/** The first of `liked`, without the sort: a feed asks for each of hundreds of Top picks. */
+function mostLiked(opinions: Opinion[]): Opinion | undefined {
+  let best: Opinion | undefined;
+  for (const opinion of opinions) {
+    if (isLiked(opinion) && (!best || byLiking(opinion, best) < 0)) best = opinion;
+  }
+  return best;
+}
 
 /** The first of these terms that the event has, as it reads inside a sentence. */
 function statedFor(terms: Term[], event: Rankable, venueNameOf: VenueNameOf): string | undefined {
@@ -29,7 +38,7 @@ function boostReason(ranking: Ranking, event: Rankable, venueNameOf: VenueNameOf
   if (ranking.reactionTo(event) === 'like') return 'You liked this';
   const stated = statedFor(ranking.taste.stated.parsedBoosts, event, venueNameOf);
   if (stated) return `You asked for ${stated}`;
-  const [best] = liked(ranking.opinions(event));
+  const best = mostLiked(ranking.opinions(event));
   return best
     ? `You liked ${eventsPhrase(best.feature.term, best.likes, venueNameOf, event)}`
     : null;
