@@ -36,6 +36,7 @@ describeInBrowser('search', () => {
     await page.getByRole('radio', { name: 'Next 7 days' }).click();
     await eventually(found).toEqual(['Harbor Quartet']);
     await search('zzzzzz');
+    await button(page, 'Clear filters').click();
     await text(page, 'No events found').waitFor();
   });
 
@@ -63,5 +64,16 @@ describeInBrowser('search', () => {
     await eventually(
       async () => (await server.request('GET', '/preferences', { token })).body.followedVenueIds,
     ).toEqual(['maple-hall']);
+  });
+
+  test('a chip reaches beyond the first fifty matches', async () => {
+    const { server, page, search, found } = await openSearch();
+    await server.addEvents([
+      ...Array.from({ length: 60 }, () => makeEvent({ title: 'Open Mic' })),
+      makeEvent({ title: 'Open Mic Outdoors', isFree: true, startsAt: '2027-04-03T00:00:00.000Z' }),
+    ]);
+    await search('open mic');
+    await page.getByRole('checkbox', { name: 'Free' }).click();
+    await eventually(found).toEqual(['Open Mic Outdoors']);
   });
 });

@@ -1,16 +1,7 @@
 import type { SearchResponse } from '@arts-events/domain/api';
-import { arrangeDays } from '@arts-events/domain/feed/arrange';
-import { scheduleDays } from '@arts-events/domain/feed/days';
-import {
-  boundsOf,
-  eventFilter,
-  isEmptyFilter,
-  type NeighborhoodOf,
-  NO_CHOICES,
-  NO_FILTER,
-} from '@arts-events/domain/filters';
-import type { EventSummary, Filter } from '@arts-events/domain/records';
-import { dateAt, daysBetween } from '@arts-events/domain/time';
+import { isEmptyFilter, NO_FILTER } from '@arts-events/domain/filters';
+import type { Filter } from '@arts-events/domain/records';
+import { MAX_SEARCH_LENGTH } from '@arts-events/domain/search';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -23,35 +14,15 @@ import { Screen } from '../components/Screen';
 import { SearchBar } from '../components/SearchBar';
 import { SettingsGroup, SettingsRow } from '../components/Settings';
 import { useSearch } from '../hooks/useSearch';
-import { selectNeighborhoodOf } from '../store/catalog';
-import { selectNow } from '../store/clock';
-import { useAppSelector } from '../store/hooks';
 import { space } from '../theme/scales';
 
 const MAX_VENUES_ABOVE_EVENTS = 3;
 
-/** Keeps the order of relevance. */
-function applyFilter(
-  events: EventSummary[],
-  filter: Filter,
-  now: number,
-  neighborhoodOf: NeighborhoodOf,
-) {
-  if (!filter.dateRange) return events.filter(eventFilter(filter, NO_CHOICES, neighborhoodOf));
-  const { first, last } = boundsOf(filter.dateRange, dateAt(now));
-  const view = { now, filter, neighborhoodOf, places: NO_CHOICES, ranking: null };
-  const days = arrangeDays(scheduleDays(events, first, daysBetween(first, last) + 1), view);
-  const kept = new Set(
-    days.flatMap((day) => [...day.events, ...day.runningNow]).map(({ event }) => event),
-  );
-  return events.filter((event) => kept.has(event));
-}
-
 export function SearchScreen() {
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
-  const query = text.trim();
-  const { results, isFromCache, error, retry } = useSearch(query);
+  const query = text.trim().slice(0, MAX_SEARCH_LENGTH);
+  const { results, isFromCache, error, retry } = useSearch(query, filter);
   return (
     <Screen title="Search" isTab scrolls={false}>
       <View style={styles.bar}>
@@ -94,8 +65,7 @@ interface ResultsProps {
 }
 
 function Results({ found, filter, onClearFilter }: ResultsProps) {
-  const now = useAppSelector(selectNow);
-  const events = applyFilter(found.events, filter, now, useAppSelector(selectNeighborhoodOf));
+  const { events } = found;
   const venues = events.length > 0 ? found.venues.slice(0, MAX_VENUES_ABOVE_EVENTS) : found.venues;
 
   const venueRows = (
@@ -111,20 +81,19 @@ function Results({ found, filter, onClearFilter }: ResultsProps) {
       ))}
     </SettingsGroup>
   );
-  const empty =
-    found.events.length > 0 && !isEmptyFilter(filter) ? (
-      <EmptyState
-        icon="funnel-outline"
-        title="Nothing fits these filters"
-        action={{ label: 'Clear filters', onPress: onClearFilter }}
-      />
-    ) : (
-      <EmptyState
-        icon="search-outline"
-        title="No events found"
-        hint="Try fewer words, or a performer’s or venue’s name."
-      />
-    );
+  const empty = !isEmptyFilter(filter) ? (
+    <EmptyState
+      icon="funnel-outline"
+      title="Nothing fits these filters"
+      action={{ label: 'Clear filters', onPress: onClearFilter }}
+    />
+  ) : (
+    <EmptyState
+      icon="search-outline"
+      title="No events found"
+      hint="Try fewer words, or a performer’s or venue’s name."
+    />
+  );
   return <EventList events={events} header={venues.length > 0 ? venueRows : null} empty={empty} />;
 }
 

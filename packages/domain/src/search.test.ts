@@ -39,7 +39,9 @@ describe('searching events', () => {
     const many = Array.from({ length: 80 }, () => makeEvent({ title: 'Open Mic' }));
     const index = createEventSearch(many, venues);
     expect(index.search('open mic').events).toHaveLength(50);
-    expect(index.search('open mic', (event) => event === many[79]).events).toEqual([many[79]]);
+    expect(
+      index.search('open mic', (hits) => hits.filter((hit) => hit === many[79])).events,
+    ).toEqual([many[79]]);
   });
 });
 

@@ -62,9 +62,11 @@ export function createNameSearch<Place extends Named>(
   return (query) => search(query).flatMap(({ id }) => byId.get(String(id)) ?? []);
 }
 
+type Narrow = (hits: EventSummary[]) => EventSummary[];
+
 export interface EventSearch {
-  /** Best first, and sooner first among equals. Events that fail `isWanted` are left out. */
-  search(query: string, isWanted?: (event: EventSummary) => boolean): SearchResponse;
+  /** Best first, and sooner first among equals. `narrow` sees every hit, before the limit. */
+  search(query: string, narrow?: Narrow): SearchResponse;
   /** Adds events, or replaces those with the same ids. */
   update(events: Iterable<EventSummary>): void;
 }
@@ -93,24 +95,20 @@ export function createEventSearch(
     }
   }
 
-  function searchEvents(query: string, isWanted: (event: EventSummary) => boolean) {
+  function searchEvents(query: string) {
     const hits = search(query).flatMap(({ id, score }) => {
       const event = eventsById.get(String(id));
       return event ? [{ event, score }] : [];
     });
     hits.sort((a, b) => b.score - a.score || (a.event.startsAt < b.event.startsAt ? -1 : 1));
-    const found: EventSummary[] = [];
-    for (const { event } of hits) {
-      if (isWanted(event) && found.push(event) === MAX_EVENTS) break;
-    }
-    return found;
+    return hits.map(({ event }) => event);
   }
 
   update(events);
   return {
     update,
-    search: (query, isWanted = () => true) => ({
-      events: searchEvents(query, isWanted),
+    search: (query, narrow = (hits) => hits) => ({
+      events: narrow(searchEvents(query)).slice(0, MAX_EVENTS),
       venues: searchVenues(query).slice(0, MAX_VENUES),
     }),
   };

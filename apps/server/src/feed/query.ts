@@ -26,14 +26,15 @@ export const pageQuery = object({
     .default(FEED_PAGE_DAYS),
 });
 
-export const feedQuery = pageQuery.shape({
+export const filterQuery = object({
   filter: idSchema.optional(),
   categories: listSchema(string().required().oneOf(CATEGORIES)),
   neighborhoods: listSchema(idSchema),
   freeOnly: flag,
   dateRange: string().oneOf(DATE_RANGES),
-  ranked: flag.default(true),
 });
+
+export const feedQuery = pageQuery.concat(filterQuery).shape({ ranked: flag.default(true) });
 
 export type FeedQuery = InferType<typeof feedQuery>;
 
@@ -47,7 +48,7 @@ async function savedFilterOf({ db }: Context, id: string, userId: string | undef
 /** The saved filter, if one is named, with each part that the query gives in place of its own. */
 export async function filterOf(
   context: Context,
-  query: FeedQuery,
+  query: InferType<typeof filterQuery>,
   userId?: string,
 ): Promise<Filter> {
   const { categories, neighborhoods, freeOnly, dateRange } = query;
