@@ -24,8 +24,8 @@ const NEAR_THE_CLUB = {
 
 const mapTab = (page) => page.getByRole('tab', { name: 'Map' });
 
-async function openMap(device) {
-  const page = await openApp(await startServer({ events, region: { venues } }), device);
+async function openMap(device, settings) {
+  const page = await openApp(await startServer({ events, region: { venues }, settings }), device);
   await browseAsGuest(page);
   await mapTab(page).click();
   return page;
@@ -92,5 +92,22 @@ describeInBrowser('the map', () => {
       expect(await walk.isChecked()).toBe(false);
     }
     expect(await page.locator('[role=tablist]').count()).toBe(1);
+  });
+
+  test('credits the tiles, as plain text', async () => {
+    const tileCredit = '© <b>Mappers</b> & friends';
+    const page = await openMap({}, { tileUrl: '/tiles/{z}/{x}/{y}.png', tileCredit });
+    await eventually(() => text(page, tileCredit).count()).toBe(1);
+  });
+
+  test('lists the venues when the map’s code cannot be loaded', async () => {
+    const page = await openApp(await startServer({ events, region: { venues } }));
+    await browseAsGuest(page);
+    await page.route('**/LeafletMap-*.js', (route) => route.abort());
+    await mapTab(page).click();
+    await text(page, 'The button below still lists the day’s venues.').waitFor();
+    await button(page, '4 events at 4 venues').click();
+    await button(page, /^Next Door/).click();
+    await eventually(() => cards(page, 'Set at next-door').count()).toBe(1);
   });
 });

@@ -1,6 +1,7 @@
 import { DOWNTOWN_DC } from '@arts-events/domain/geo';
 import { makeEvent } from '@arts-events/domain/testing/factories';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { browseAsGuest, open, press, pressText, startServer } from '../testing/app';
 import { phone } from '../testing/phone';
 
@@ -29,6 +30,8 @@ beforeEach(async () => {
   await startServer({ events, region: { venues } });
   await browseAsGuest();
 });
+
+afterEach(() => void (Platform.OS = 'ios'));
 
 it('acceptance check 9: with location denied, the Map centers on DC and shows no walking chip', async () => {
   phone.answers.location = false;
@@ -78,4 +81,13 @@ it('"Show on map" goes to the next date, even beyond the cached days, and lifts 
   await expectCenter({ latitude: 38.89, longitude: -77.04 });
   expect(screen.getByLabelText('Day: Fri, Apr 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('10-minute walk')).not.toBeChecked();
+});
+
+it('lists the venues on an Android build that has no map key', async () => {
+  Platform.OS = 'android';
+  await press('Map');
+  await screen.findByText('This build has no map');
+  await press('5 events at 4 venues');
+  await pressText('Corner Club');
+  expect(await screen.findByText('Late Set')).toBeOnTheScreen();
 });

@@ -42,6 +42,8 @@ export interface ConfigResponse {
   publicUrl: string;
   /** A tile server for the web map, if the operator names one. */
   tileUrl: string | null;
+  /** The line that those tiles' license asks for, as plain text. */
+  tileCredit: string | null;
 }
 
 /** A guest's entries have no score, band or reason. */

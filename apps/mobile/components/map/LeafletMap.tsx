@@ -8,7 +8,7 @@ import { selectVenues } from '../../store/catalog';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/store';
 import { useTheme } from '../../theme/theme';
-import { nameLayer, outlineLayer, type Outlines, positionLayer } from './leaflet-layers';
+import { nameLayer, outlineLayer, type Outlines, positionLayer, tileLayer } from './leaflet-layers';
 import { LeafletMarker } from './LeafletMarker';
 import { clusterLabel, MAP_LABEL, type MapPin, pinLabel, type VenueMapProps } from './map-props';
 import { ClusterFace, PinFace } from './PinFaces';
@@ -87,6 +87,7 @@ function MapContent({
 }: LeafletMapProps & { map: L.Map }) {
   const { colors } = useTheme();
   const tileUrl = useAppSelector((state) => state.catalog.config?.tileUrl);
+  const tileCredit = useAppSelector((state) => state.catalog.config?.tileCredit);
   const suburbs = useAppSelector(selectSuburbNames);
   const [zoom, setZoom] = useState(MIN_ZOOM);
 
@@ -107,7 +108,7 @@ function MapContent({
   const drawn = tileUrl ? undefined : outlines;
   useLayer(
     map,
-    useMemo(() => (tileUrl ? L.tileLayer(tileUrl) : null), [tileUrl]),
+    useMemo(() => (tileUrl ? tileLayer(tileUrl, tileCredit) : null), [tileUrl, tileCredit]),
   );
   useLayer(
     map,

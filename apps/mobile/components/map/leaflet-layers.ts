@@ -102,3 +102,10 @@ export function positionLayer(
   }
   return L.layerGroup(layers);
 }
+
+export function tileLayer(url: string, credit: string | null | undefined): L.Layer {
+  // Leaflet takes a credit as HTML.
+  const line = document.createElement('span');
+  line.textContent = credit ?? `Map from ${url.replace('{s}.', '').split('/')[2]}`;
+  return L.tileLayer(url, { attribution: line.innerHTML });
+}

@@ -22,6 +22,7 @@ async function configOf(context: Context): Promise<ConfigResponse> {
     emptyReason,
     publicUrl: addresses.publicUrl,
     tileUrl: settings.tileUrl,
+    tileCredit: settings.tileCredit,
   };
 }
 
