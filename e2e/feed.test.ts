@@ -183,4 +183,13 @@ describeInBrowser('the feed', () => {
     await cards(page, 'Night Owl Quartet').getByRole('link').click();
     expect(await text(page, 'Two sets of standards.').innerText()).toBe(quartet.description);
   });
+
+  test('keeps a chip that is in force in view on a narrow phone', async () => {
+    const { page } = await openAsGuest([quartet, film]);
+    await page.setViewportSize({ width: 320, height: 568 });
+    const free = page.getByRole('checkbox', { name: 'Free' });
+    await free.click();
+    await eventually(async () => (await free.boundingBox()).x).toBeLessThan(200);
+    expect(await cards(page).count()).toBe(1);
+  });
 });

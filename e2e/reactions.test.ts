@@ -170,4 +170,23 @@ describeInBrowser('reactions and taste', () => {
       parsedBoosts: ['jazz'],
     });
   });
+
+  test('offers starters to a guest who joined by liking, until they have reacted three times', async () => {
+    const events = Array.from({ length: 20 }, (_, n) => show(`Band ${n}`, 10 + (n % 7), 20));
+    const page = await openApp(
+      await startServer({ events: [show('Brass Hour', '06', 21), ...events] }),
+    );
+    await browseAsGuest(page);
+    await signUp(page, { opener: reaction(page, 'Like', 'Brass Hour') });
+    await skipOnboarding(page);
+    const starters = page.getByRole('region', { name: 'Teach your feed' });
+    const likes = starters.getByRole('checkbox', { name: /^Like / });
+    await likes.nth(0).click();
+    await likes.nth(1).click();
+    expect(await starters.innerText()).not.toContain('Brass Hour');
+    await page.getByRole('tab', { name: 'You' }).click();
+    await page.getByRole('tab', { name: 'Feed' }).click();
+    await cards(page, 'Brass Hour').waitFor();
+    await eventually(() => starters.count()).toBe(0);
+  });
 });

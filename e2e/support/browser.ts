@@ -1,30 +1,6 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join, resolve } from 'node:path';
-import { chromium } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, describe, test } from 'vitest';
 import { startTestServer } from '../../apps/server/src/testing/test-server';
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-
-const CHROMIUM =
-  process.env.CHROMIUM_PATH ??
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
-    .find(existsSync);
-
-export const WEB_DIR = resolve(
-  process.env.ARTS_WEB_DIR ?? join(import.meta.dirname, '../../apps/mobile/dist'),
-);
-
-/** A phone three hours behind the region, so that any use of the device's own zone shows. */
-const PHONE = {
-  viewport: { width: 390, height: 844 },
-  isMobile: true,
-  hasTouch: true,
-  locale: 'en-US',
-  timezoneId: 'America/Los_Angeles',
-};
+import { CHROMIUM, launchChromium, PHONE, WEB_DIR } from './chromium';
 
 let browser;
 const cleanups = [];
@@ -40,11 +16,7 @@ export function describeInBrowser(name, define) {
   }
   describe(name, () => {
     beforeAll(async () => {
-      if (!CHROMIUM) throw new Error('CI needs Chromium on PATH or in CHROMIUM_PATH.');
-      if (!existsSync(join(WEB_DIR, 'index.html'))) {
-        throw new Error(`No web build in ${WEB_DIR}: run "npm run export:web -w apps/mobile".`);
-      }
-      browser = await chromium.launch({ executablePath: CHROMIUM });
+      browser = await launchChromium();
     });
     afterEach(async () => {
       while (cleanups.length > 0) await cleanups.pop()();

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { radius, space } from '../theme/scales';
 import { makeStyles } from '../theme/theme';
@@ -7,7 +7,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
-  label: string;
+  /** Left out for an icon alone, which then needs `accessibilityLabel`. */
+  label?: string;
   onPress: () => void;
   icon?: IconName;
   trailingIcon?: IconName;
@@ -38,20 +39,25 @@ export function Chip({
     >
       <View style={[styles.chip, isActive && styles.active]}>
         {icon && <Icon name={icon} size={16} color={isActive ? ink : 'accent'} />}
-        <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
+        {label !== undefined && (
+          <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={15} color={isActive ? ink : 'muted'} />}
       </View>
     </Touchable>
   );
 }
 
-/** Chips in one line that scrolls sideways, from edge to edge. */
-export function ChipRow({ children }: PropsWithChildren) {
+/** Chips in one line that scrolls sideways, from edge to edge, and back when `rewindsOn` changes. */
+export function ChipRow({ rewindsOn, children }: PropsWithChildren<{ rewindsOn?: number }>) {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => void scroller.current?.scrollTo({ x: 0 }), [rewindsOn]);
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, space } from '../theme/scales';
+import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, space } from '../theme/scales';
 import { makeStyles } from '../theme/theme';
 import { StatusBanners } from './Banner';
 import { IconButton } from './IconButton';
@@ -45,7 +45,7 @@ export function Screen({
           {back && <IconButton icon="chevron-back" label="Back" onPress={back} />}
           <Text
             role="heading"
-            variant={back ? 'section' : 'title'}
+            variant={isTab ? 'title' : 'section'}
             numberOfLines={2}
             style={styles.fill}
           >
@@ -71,7 +71,7 @@ const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.lg,

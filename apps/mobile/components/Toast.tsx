@@ -5,7 +5,7 @@ import { useEntrance } from '../hooks/useEntrance';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { enqueue } from '../store/queue';
 import { hostClosed, hostOpened, type Toast, toastDismissed } from '../store/toast';
-import { MAX_CONTENT_WIDTH, radius, shadow, space } from '../theme/scales';
+import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, radius, shadow, space } from '../theme/scales';
 import { makeStyles } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -29,8 +29,9 @@ export function ToastHost() {
     return () => void dispatch(hostClosed(hostId));
   }, [dispatch, hostId]);
 
+  // Under the header, so that Back stays in reach.
   return (
-    <View aria-live="polite" style={[styles.host, { top: top + space.xs }]}>
+    <View aria-live="polite" style={[styles.host, { top: top + HEADER_HEIGHT }]}>
       {toast && <ToastCard key={toast.id} toast={toast} />}
     </View>
   );
@@ -52,7 +53,7 @@ function ToastCard({ toast: { message, isError, undo } }: { toast: Toast }) {
 
   function takeBack() {
     dispatch(toastDismissed());
-    undo?.forEach((write) => dispatch(enqueue(write)));
+    if (undo) dispatch(enqueue(undo));
   }
 
   return (
@@ -62,9 +63,15 @@ function ToastCard({ toast: { message, isError, undo } }: { toast: Toast }) {
         size={20}
         color="accentOnInverse"
       />
-      <Text variant="label" color="onInverse" style={styles.message}>
-        {message}
-      </Text>
+      <Touchable
+        accessibilityHint="Dismisses this message"
+        onPress={() => dispatch(toastDismissed())}
+        style={styles.message}
+      >
+        <Text variant="label" color="onInverse">
+          {message}
+        </Text>
+      </Touchable>
       {undo && (
         <Touchable onPress={takeBack} style={styles.undo}>
           <Text variant="label" color="accentOnInverse">
@@ -96,6 +103,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.inverse,
     boxShadow: shadow.raised,
   },
-  message: { flex: 1, paddingVertical: space.sm },
+  message: { flex: 1, justifyContent: 'center', paddingVertical: space.sm },
   undo: { alignItems: 'flex-end', justifyContent: 'center' },
 }));

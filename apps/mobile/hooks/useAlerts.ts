@@ -4,8 +4,8 @@ import { openEvent } from '../components/events/EventCard';
 import { pushChannel } from '../services/push/device-channel';
 import { askForAlertsOnce, selectWantsAlerts, syncAlerts } from '../store/alerts';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { refreshFeed } from '../store/load-feed';
 import { selectUser } from '../store/session';
+import { refreshAll } from '../store/sync';
 import { useForegroundCount } from './useForegroundCount';
 
 /** Keeps match alerts coming for whoever is signed in. The root layout calls it once. */
@@ -24,7 +24,7 @@ export function useAlerts(): void {
   }, [dispatch, wantsAlerts]);
 
   // An alert is about an event that the cached feed does not have yet.
-  useEffect(() => pushChannel.onReceive(() => void dispatch(refreshFeed())), [dispatch]);
+  useEffect(() => pushChannel.onReceive(() => void dispatch(refreshAll())), [dispatch]);
 
   useEffect(() => (canNavigate ? pushChannel.onOpen(openEvent) : undefined), [canNavigate]);
 }

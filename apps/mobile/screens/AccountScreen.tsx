@@ -5,16 +5,13 @@ import { Dialog } from '../components/Dialog';
 import { Screen } from '../components/Screen';
 import { SettingsGroup, SettingsRow } from '../components/Settings';
 import { TextField } from '../components/TextField';
+import { countOf } from '../components/wording';
 import { openPage } from '../services/browser';
-import { resultWithin } from '../services/timeout';
-import { withdrawPushToken } from '../store/alerts';
-import { deleteAccount, signOut } from '../store/auth';
+import { deleteAccount, sendLastWrites, signOut } from '../store/auth';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session';
 
 const CONFIRMATION = 'DELETE';
-/** Signing out must not hang on a slow server. */
-const WITHDRAWAL_WAIT_MS = 3000;
 
 export function AccountScreen() {
   const user = useAppSelector(selectUser);
@@ -65,28 +62,36 @@ export function AccountScreen() {
 
 function SignOutDialog({ onClose }: { onClose: () => void }) {
   const dispatch = useAppDispatch();
-  const hasUnsentWrites = useAppSelector((state) => state.account.queue.length > 0);
+  const [unsentCount, setUnsentCount] = useState(0);
   const [isBusy, setIsBusy] = useState(false);
+  const wouldLose = unsentCount > 0;
 
   async function confirm() {
     setIsBusy(true);
-    await resultWithin(WITHDRAWAL_WAIT_MS, dispatch(withdrawPushToken()));
-    await dispatch(signOut());
-    onClose();
+    const count = wouldLose ? 0 : await dispatch(sendLastWrites());
+    if (count === 0) return dispatch(signOut());
+    setUnsentCount(count);
+    setIsBusy(false);
   }
 
   return (
     <Dialog
       isOpen
+      isDestructive={wouldLose}
       onClose={onClose}
-      icon="log-out-outline"
-      title="Sign out?"
+      icon={wouldLose ? 'cloud-offline-outline' : 'log-out-outline'}
+      title={wouldLose ? `Discard ${countOf(unsentCount, 'unsent change')}?` : 'Sign out?'}
       message={
-        hasUnsentWrites
-          ? 'Some changes haven’t reached the server yet. Signing out now may lose them.'
+        wouldLose
+          ? 'The server can’t be reached. Stay signed in, and your changes are sent as soon as it can.'
           : 'Your taste and plans will be here when you sign in again.'
       }
-      confirm={{ label: 'Sign out', isBusy, onPress: () => void confirm() }}
+      cancelLabel={wouldLose ? 'Stay signed in' : 'Cancel'}
+      confirm={{
+        label: wouldLose ? 'Discard and sign out' : 'Sign out',
+        isBusy,
+        onPress: () => void confirm(),
+      }}
     />
   );
 }

@@ -21,12 +21,13 @@ import { Screen } from '../components/Screen';
 import { withItems } from '../store/choices';
 import { filterChosen } from '../store/feed';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectHasFeed } from '../store/ranking';
 import { refreshAll } from '../store/sync';
 import { shadow, space, TOUCH_TARGET } from '../theme/scales';
 
 export function FeedScreen() {
   const dispatch = useAppDispatch();
-  const hasFeed = useAppSelector((state) => state.feed.pages.length > 0);
+  const hasFeed = useAppSelector(selectHasFeed);
   const failure = useAppSelector(({ feed }) =>
     feed.failure?.page === 'first' ? feed.failure : null,
   );

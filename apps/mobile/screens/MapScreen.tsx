@@ -4,7 +4,6 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { Loadable } from '../components/Loadable';
-import { countOf } from '../components/map/map-props';
 import { MapChips } from '../components/map/MapChips';
 import { MapPill } from '../components/map/MapPill';
 import { useMapView } from '../components/map/useMapView';
@@ -13,6 +12,7 @@ import { useVenueDays } from '../components/map/useVenueDays';
 import { VenueMap } from '../components/map/VenueMap';
 import { VenueSheet } from '../components/map/VenueSheet';
 import { Screen } from '../components/Screen';
+import { countOf } from '../components/wording';
 import { space } from '../theme/scales';
 import { makeStyles } from '../theme/theme';
 

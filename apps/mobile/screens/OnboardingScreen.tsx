@@ -9,6 +9,7 @@ import { PlacesEditor } from '../components/places/PlacesEditor';
 import { Screen } from '../components/Screen';
 import { TasteField, tasteError } from '../components/taste/TasteField';
 import { Text } from '../components/Text';
+import { useSystemBack } from '../hooks/useSystemBack';
 import { lightTap } from '../services/haptics';
 import { saveChoices } from '../store/choices';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -30,6 +31,8 @@ export function OnboardingScreen() {
   const [step, setStep] = useState(0);
   const [choices, setChoices] = useState(NO_CHOICES);
   const [text, setText] = useState('');
+  const back = step === 0 ? null : () => setStep(step - 1);
+  useSystemBack(back);
   if (!needsOnboarding) return <Redirect href="/" />;
   const isLast = step === STEPS.length - 1;
 
@@ -45,7 +48,7 @@ export function OnboardingScreen() {
     <Screen
       key={step}
       title={`Step ${step + 1} of ${STEPS.length}`}
-      onBack={step === 0 ? null : () => setStep(step - 1)}
+      onBack={back}
       actions={<Button variant="text" label="Skip" onPress={() => advance('')} />}
       footer={
         <Button

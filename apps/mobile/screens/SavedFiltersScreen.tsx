@@ -59,9 +59,7 @@ function SavedFilterCard({ filter }: { filter: OwnFilter }) {
 
   function remove() {
     dispatch(enqueue({ type: 'deleteFilter', id }));
-    dispatch(
-      toastShown({ message: `Deleted “${name}”`, undo: [{ type: 'createFilter', filter }] }),
-    );
+    dispatch(toastShown({ message: `Deleted “${name}”`, undo: { type: 'createFilter', filter } }));
   }
 
   const actions = (

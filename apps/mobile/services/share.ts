@@ -9,7 +9,7 @@ export interface SharedLink {
 export type ShareOutcome = 'shared' | 'dismissed' | 'copied';
 
 export async function shareLink({ message, url }: SharedLink): Promise<ShareOutcome> {
-  // Android's sheet ignores `url`.
+  // On phones expo-sharing takes only files. Android's sheet ignores `url`.
   const content = Platform.OS === 'ios' ? { message, url } : { message: `${message}\n${url}` };
   const { action } = await Share.share(content);
   return action === Share.sharedAction ? 'shared' : 'dismissed';

@@ -5,3 +5,8 @@ export function resultWithin<Result>(ms: number, work: Promise<Result>): Promise
     work.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
   });
 }
+
+/** For work that must not hold up the frame which shows a tap. */
+export function afterNextFrame(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
+}

@@ -34,7 +34,6 @@ interface AccountState {
   queue: Write[];
   /** False until the server's copy has been read once. */
   isLoaded: boolean;
-  isSending: boolean;
   failure: Failure | null;
 }
 
@@ -43,7 +42,6 @@ const initialState: AccountState = {
   saved: NO_DATA,
   queue: [],
   isLoaded: false,
-  isSending: false,
   failure: null,
 };
 
@@ -73,9 +71,6 @@ export const accountSlice = createSlice({
     writeRefused(state) {
       state.queue.shift();
     },
-    sendingChanged(state, { payload }: PayloadAction<boolean>) {
-      state.isSending = payload;
-    },
   },
   extraReducers: (builder) =>
     builder
@@ -86,14 +81,8 @@ export const accountSlice = createSlice({
       .addCase(signedOut, () => initialState),
 });
 
-export const {
-  accountLoaded,
-  accountFailed,
-  writeQueued,
-  writeAccepted,
-  writeRefused,
-  sendingChanged,
-} = accountSlice.actions;
+export const { accountLoaded, accountFailed, writeQueued, writeAccepted, writeRefused } =
+  accountSlice.actions;
 
 /** The account as the person left it: the server's copy with every unsent write applied. */
 export const selectAccount = createSelector(

@@ -1,10 +1,11 @@
 import type { SessionResponse } from '@arts-events/domain/api';
 import { ApiError, request } from '../api/client';
 import { authorize } from '../services/authorize';
+import { resultWithin } from '../services/timeout';
 import { clearToken, saveToken } from '../services/token-storage';
+import { withdrawPushToken } from './alerts';
 import { callApi } from './call-api';
 import { flushQueue, loadAccount } from './queue';
-import { remoteApi } from './remote';
 import { signedIn, signedOut } from './session';
 import type { AppThunk } from './store';
 import { toastShown } from './toast';
@@ -31,14 +32,22 @@ export const signIn = (): AppThunk<Promise<boolean>> => async (dispatch, getStat
 
 const forgetUser = (): AppThunk<Promise<void>> => async (dispatch) => {
   dispatch(signedOut());
-  dispatch(remoteApi.util.resetApiState());
   await clearToken();
 };
 
-/** Works offline too: the phone forgets the session even if the server cannot be told. */
+/** Signing out must not hang on a slow server. */
+const PARTING_WAIT_MS = 4000;
+
+/** Resolves to the number of changes that signing out now would lose. */
+export const sendLastWrites = (): AppThunk<Promise<number>> => async (dispatch, getState) => {
+  await resultWithin(PARTING_WAIT_MS, dispatch(flushQueue()));
+  return getState().account.queue.length;
+};
+
+/** Discards what is unsent. The phone forgets the session even if the server cannot be told. */
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  await dispatch(flushQueue());
   const { token } = getState().session;
+  await resultWithin(PARTING_WAIT_MS, dispatch(withdrawPushToken()));
   await dispatch(forgetUser());
   await request({ method: 'DELETE', path: '/auth/session' }, token).catch(() => undefined);
 };

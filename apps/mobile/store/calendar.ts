@@ -1,12 +1,12 @@
 import { entryTimeOf } from '@arts-events/domain/plans';
 import type { EventSummary, Instant } from '@arts-events/domain/records';
 import { randomUUID } from 'expo-crypto';
-import { urlOf } from '../api/client';
 import { deviceCalendar } from '../services/calendar';
 import type { CalendarEntry } from '../services/calendar-entry';
 import { lightTap } from '../services/haptics';
 import { installationId } from '../services/installation';
 import { selectCalendarLinks } from './account';
+import { selectEventUrl } from './catalog';
 import { enqueue } from './queue';
 import type { AppThunk, RootState } from './store';
 import { toastShown } from './toast';
@@ -19,16 +19,12 @@ const MESSAGES = deviceCalendar.isEditable
       removed: 'Now delete it in your calendar app too',
     };
 
-function entryOf(
-  { catalog }: RootState,
-  event: EventSummary,
-  occurrenceAt: Instant,
-): CalendarEntry {
-  const venue = catalog.venues[event.venueId];
+function entryOf(state: RootState, event: EventSummary, occurrenceAt: Instant): CalendarEntry {
+  const venue = state.catalog.venues[event.venueId];
   return {
     title: event.title,
     location: venue ? `${venue.name}, ${venue.addressText}` : '',
-    url: `${catalog.config?.publicUrl ?? urlOf('')}/e/${event.id}`,
+    url: selectEventUrl(state, event.id),
     time: entryTimeOf(event, occurrenceAt),
   };
 }

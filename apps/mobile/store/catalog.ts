@@ -2,6 +2,7 @@ import type { ConfigResponse } from '@arts-events/domain/api';
 import { NO_STATS, type RankingStats } from '@arts-events/domain/ranking/stats';
 import type { Neighborhood, Venue } from '@arts-events/domain/records';
 import { createSelector, createSlice, freeze } from '@reduxjs/toolkit';
+import { urlOf } from '../api/client';
 import { feedLoaded } from './feed';
 import type { RootState } from './store';
 
@@ -42,3 +43,7 @@ export const selectNeighborhoodOf = createSelector(
   [selectVenuesById],
   (venues) => (venueId: string) => venues[venueId]?.neighborhoodId,
 );
+
+/** The event's public page on our server. */
+export const selectEventUrl = ({ catalog }: RootState, eventId: string): string =>
+  `${catalog.config?.publicUrl ?? urlOf('')}/e/${eventId}`;

@@ -74,3 +74,18 @@ test('an oversized day gives up descriptions, not cards', () => {
   expect(Object.keys(friday.details).length).toBeGreaterThan(50);
   expect(Buffer.byteLength(JSON.stringify(friday))).toBeLessThan(2_000_000);
 });
+
+test('on a full device the cached feed makes room for an unsent write', async () => {
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+  await change(writeQueued({ type: 'saveTaste', text: 'jazz' }));
+  const { account, feed } = await restoreState();
+  expect(account.queue.map(({ type }) => type)).toEqual(['react', 'saveTaste']);
+  expect(feed.pages).toEqual([]);
+});
+
+test('does not take up a queue that someone else left', async () => {
+  const value = { ...formatOne.queue.value, ownerId: 'someone-else' };
+  await AsyncStorage.setItem('queue', JSON.stringify({ version: 1, value }));
+  const { account, session } = await restoreState();
+  expect(account).toMatchObject({ queue: [], ownerId: session.user.id });
+});

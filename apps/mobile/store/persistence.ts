@@ -76,28 +76,35 @@ export async function restoreState(): Promise<RootState> {
   ]);
   // The iOS keychain outlives an uninstall, so a token may have no user to go with it.
   const user = (token && session?.user) || null;
-  if (token && !user) await clearToken();
+  if (token && !user) await clearToken().catch(() => undefined);
+  const ownerId = user?.id ?? queue?.ownerId ?? null;
   const state = initialState();
   return {
     ...state,
     appearance: appearance ?? state.appearance,
     session: { ...state.session, ...session, user, token: user && token },
-    account: { ...state.account, ...(user && account), ...queue },
+    account: {
+      ...state.account,
+      ...(user && account),
+      ...(queue?.ownerId === ownerId && queue),
+      ownerId,
+    },
     catalog: freeze(catalog ?? state.catalog),
     clock: { ...state.clock, ...clock },
     feed: { ...state.feed, ...(catalog && feed) },
   };
 }
 
+const removeFeed = () => AsyncStorage.multiRemove([FEED_KEY, ...DAY_KEYS]);
+
 async function saveFeed({ pages: [page], details, loadedAt }: RootState['feed']): Promise<void> {
-  const remove = () => AsyncStorage.multiRemove([FEED_KEY, ...DAY_KEYS]);
-  if (!page) return remove();
+  if (!page) return removeFeed();
   const { from, nextFrom, catalogEnds } = page;
   const days = splitIntoDays(page, details);
   const entries = DAY_KEYS.map((key, day) => encode(key, days[day]));
   const head: FeedHead = { from, nextFrom, catalogEnds, loadedAt };
   // The feed can be fetched again, and a half-written one would mix two loads.
-  await AsyncStorage.multiSet([...entries, encode(FEED_KEY, head)]).catch(remove);
+  await AsyncStorage.multiSet([...entries, encode(FEED_KEY, head)]).catch(removeFeed);
 }
 
 /** Writes whatever changes from now on. Returns the function that stops it. */
@@ -110,15 +117,22 @@ export function persist(store: AppStore): () => void {
     store.dispatch(toastShown({ message, isError: true }));
   }
 
+  /** Unsent writes exist nowhere else, so on a full device the feed gives them its room. */
+  function saveParts(parts: [string, (state: RootState) => unknown][]) {
+    const write = () =>
+      AsyncStorage.multiSet(parts.map(([key, pick]) => encode(key, pick(store.getState()))));
+    write()
+      .catch(() => removeFeed().then(write))
+      .catch(warn);
+  }
+
   const unsubscribe = store.subscribe(() => {
     const [before, state] = [last, store.getState()];
     last = state;
     const changed = Object.entries(PARTS).filter(
       ([, pick]) => !shallowEqual(pick(before), pick(state)),
     );
-    if (changed.length > 0) {
-      AsyncStorage.multiSet(changed.map(([key, pick]) => encode(key, pick(state)))).catch(warn);
-    }
+    if (changed.length > 0) saveParts(changed);
     const { feed } = state;
     if (feed.pages[0] === before.feed.pages[0] && feed.details === before.feed.details) return;
     clearTimeout(feedTimer);

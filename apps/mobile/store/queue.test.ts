@@ -1,5 +1,6 @@
 import { makeEvent } from '@arts-events/domain/testing/factories';
 import { selectReactions } from './account';
+import { sendLastWrites } from './auth';
 import { enqueue, flushQueue } from './queue';
 import { signedIn } from './session';
 import { createStore } from './store';
@@ -84,4 +85,20 @@ test.each([
   store.dispatch(signedIn(sessionOf(next)));
   await store.dispatch(flushQueue());
   expect(accepted).toEqual(sent);
+});
+
+test('a 401 in the middle of a replay keeps only what was not sent', async () => {
+  statusOf = (eventId) => (eventId === 'a' ? 200 : 401);
+  await queueLikes('a', 'b', 'c');
+  statusOf = () => 200;
+  store.dispatch(signedIn(sessionOf('ada')));
+  await store.dispatch(flushQueue());
+  expect(accepted).toEqual(['a', 'b', 'c']);
+});
+
+test('signing out waits for writes that are already on their way', async () => {
+  statusOf = () => 200;
+  ['a', 'b'].forEach((id) => store.dispatch(enqueue(like(id))));
+  expect(await store.dispatch(sendLastWrites())).toBe(0);
+  expect(accepted).toEqual(['a', 'b']);
 });

@@ -1,12 +1,5 @@
 import { failureOf } from '../api/client';
-import {
-  accountFailed,
-  accountLoaded,
-  sendingChanged,
-  writeAccepted,
-  writeQueued,
-  writeRefused,
-} from './account';
+import { accountFailed, accountLoaded, writeAccepted, writeQueued, writeRefused } from './account';
 import { callApi } from './call-api';
 import type { AppThunk } from './store';
 import { toastShown } from './toast';
@@ -22,19 +15,30 @@ export const enqueue =
   };
 
 /** Sends the queue in order, and stops at the first write that is worth trying again later. */
-export const flushQueue = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+const sendWrites = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const { session, account } = getState();
-  if (!session.token || account.isSending || account.queue.length === 0) return;
-  const isSameSession = () => getState().session.token === session.token;
-  dispatch(sendingChanged(true));
   for (let write = account.queue[0]; write; write = getState().account.queue[0]) {
     const failure = await dispatch(callApi(requestFor(write))).then(() => null, failureOf);
-    if (!isSameSession()) return;
-    if (failure && failure.kind !== 'refused') break;
+    if (getState().session.token !== session.token) return;
+    if (failure && failure.kind !== 'refused') return;
     dispatch(failure ? writeRefused() : writeAccepted());
     if (failure) dispatch(toastShown({ message: `Not saved. ${failure.message}`, isError: true }));
   }
-  dispatch(sendingChanged(false));
+};
+
+const runsByToken = new Map<string, Promise<void>>();
+
+/** Resolves when all that can be sent now has been. A run that is under way is joined. */
+export const flushQueue = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const {
+    session: { token },
+    account,
+  } = getState();
+  if (!token || account.queue.length === 0) return;
+  const run =
+    runsByToken.get(token) ?? dispatch(sendWrites()).finally(() => runsByToken.delete(token));
+  runsByToken.set(token, run);
+  await run;
 };
 
 const fetchAccount = (): AppThunk<Promise<AccountData>> => async (dispatch) => {

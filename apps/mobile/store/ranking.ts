@@ -20,6 +20,11 @@ export const selectScheduledDays = createSelector(
   (pages): ScheduledDay[] => pages.flatMap((page) => schedulePage(page)),
 );
 
+/** False also when the app has been closed for so long that every cached day is past. */
+export const selectHasFeed = createSelector([selectScheduledDays, selectToday], (days, today) =>
+  days.some(({ date }) => date >= today),
+);
+
 /** Each cached event of the coming 14 days, once. */
 export const selectUpcomingEvents = createSelector(
   [(state: RootState) => state.feed.pages[0], selectToday],

@@ -1,6 +1,7 @@
 import { describeReaction } from '@arts-events/domain/ranking/reasons';
 import type { EventSummary, ReactionKind } from '@arts-events/domain/records';
 import { randomUUID } from 'expo-crypto';
+import { afterNextFrame } from '../services/timeout';
 import { selectReactionsByEvent } from './account';
 import { selectVenueNameOf } from './catalog';
 import { readClock } from './clock';
@@ -21,19 +22,16 @@ export const react =
       enqueue({ type: 'react', reaction: { id: randomUUID(), eventId, kind, createdAt, event } }),
     );
 
-    // The server keeps the later of two reactions, so the new one must go before the old can return.
-    const undo: Write[] = [{ type: 'unreact', eventId }];
-    if (previous) undo.push({ type: 'react', reaction: previous });
+    const undo: Write = previous
+      ? { type: 'react', reaction: previous }
+      : { type: 'unreact', eventId };
 
-    // The message needs the new ranking, which must not hold up the frame that shows the tap.
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        const ranking = selectRanking(getState());
-        if (!ranking) return;
-        const message = describeReaction(ranking, event, kind, selectVenueNameOf(getState()));
-        dispatch(toastShown({ message, undo }));
-      }),
-    );
+    afterNextFrame(() => {
+      const ranking = selectRanking(getState());
+      if (!ranking) return;
+      const message = describeReaction(ranking, event, kind, selectVenueNameOf(getState()));
+      dispatch(toastShown({ message, undo }));
+    });
   };
 
 export const unreact =
@@ -42,5 +40,5 @@ export const unreact =
     const reaction = selectReactionsByEvent(getState()).get(eventId);
     if (!reaction) return;
     dispatch(enqueue({ type: 'unreact', eventId }));
-    dispatch(toastShown({ message: 'Reaction removed', undo: [{ type: 'react', reaction }] }));
+    dispatch(toastShown({ message: 'Reaction removed', undo: { type: 'react', reaction } }));
   };

@@ -26,7 +26,9 @@ const hasUnsentWrites = ({ session, account }: RootState) =>
 
 const isAccountBehind = ({ session, account }: RootState) =>
   session.user !== null &&
-  (!account.isLoaded || account.saved.preferences.parseStatus === 'pending');
+  (!account.isLoaded ||
+    account.failure !== null ||
+    account.saved.preferences.parseStatus === 'pending');
 
 /** A feed that timed out or was refused has a Retry button, and waits for it. */
 const isFeedBehind = ({ feed, catalog }: RootState) =>
@@ -106,6 +108,16 @@ function followNetwork({ dispatch, getState, subscribe }: AppStore): () => void 
   };
 }
 
+/** What the server answered one person must not be shown to the next, however the session ended. */
+function forgetAnswersAfterSession({ dispatch, getState, subscribe }: AppStore): () => void {
+  let { token } = getState().session;
+  return subscribe(() => {
+    const hadToken = token !== null;
+    ({ token } = getState().session);
+    if (hadToken && token === null) dispatch(remoteApi.util.resetApiState());
+  });
+}
+
 /** Moves the app's clock on at New York midnight and on return to the app. */
 function followTime({ dispatch, getState, subscribe }: AppStore): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -136,7 +148,9 @@ function followTime({ dispatch, getState, subscribe }: AppStore): () => void {
 
 /** Keeps the store in step with the server and the time. Returns the function that stops it. */
 export function keepInSync(store: AppStore): () => void {
-  const stops = [retryWhileBehind(store), followNetwork(store), followTime(store)];
+  const stops = [retryWhileBehind, followNetwork, followTime, forgetAnswersAfterSession].map(
+    (start) => start(store),
+  );
   void store.dispatch(refreshAll());
   return () => stops.forEach((stop) => stop());
 }

@@ -6,7 +6,7 @@ export interface Toast {
   message: string;
   isError?: boolean;
   /** What to queue if the person taps Undo. */
-  undo?: Write[];
+  undo?: Write;
 }
 
 const initialState: { current: Toast | null; hosts: string[] } = { current: null, hosts: [] };

@@ -30,6 +30,7 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export const TOUCH_TARGET = 44;
+export const HEADER_HEIGHT = 56;
 export const MAX_FONT_SCALE = 2;
 /** Tablets and desktop browsers get one centered column. */
 export const MAX_CONTENT_WIDTH = 640;

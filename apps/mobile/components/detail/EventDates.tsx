@@ -50,7 +50,8 @@ export function AllDates({ event }: { event: EventSummary }) {
   const now = useAppSelector(selectNow);
   const [showsAll, setShowsAll] = useState(false);
   const dates = remainingOccurrences(event, now);
-  if (dates.length < 2) return null;
+  // One day's times are all in the headline.
+  if (new Set(dates.map((date) => dateAt(date))).size < 2) return null;
   return (
     <Card heading={{ icon: 'calendar-outline', title: 'All dates' }}>
       {(showsAll ? dates : dates.slice(0, DATES_AT_FIRST)).map((occurrence) => (

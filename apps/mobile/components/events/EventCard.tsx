@@ -1,4 +1,5 @@
 import type { EventSummary } from '@arts-events/domain/records';
+import { tagLabel } from '@arts-events/domain/vocabulary/tags';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -63,6 +64,8 @@ export const EventCard = memo(function EventCard({
   const styles = useStyles();
   const venueName = useAppSelector((state) => state.catalog.venues[event.venueId]?.name);
   const strip = [isClosingSoon && 'Closing soon', reason].filter(Boolean).join(' · ');
+  const stripInk = isLarge ? 'onAccent' : 'accent';
+  const [genre] = event.tags;
 
   function open() {
     onOpen?.();
@@ -70,11 +73,11 @@ export const EventCard = memo(function EventCard({
   }
 
   return (
-    <View role="article" style={[styles.card, { height }]}>
+    <View role="article" style={[styles.card, strip !== '' && styles.edged, { height }]}>
       {strip !== '' && (
-        <View style={styles.strip}>
-          <Icon name={isClosingSoon ? 'hourglass' : 'sparkles'} size={13} color="accent" />
-          <Text variant="tag" color="accent" numberOfLines={1} style={styles.fill}>
+        <View style={[styles.strip, isLarge && styles.filledStrip]}>
+          <Icon name={isClosingSoon ? 'hourglass' : 'sparkles'} size={13} color={stripInk} />
+          <Text variant="tag" color={stripInk} numberOfLines={1} style={styles.fill}>
             {strip}
           </Text>
         </View>
@@ -90,7 +93,7 @@ export const EventCard = memo(function EventCard({
             {event.title}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {venueName}
+            {[venueName, genre && tagLabel(genre)].filter(Boolean).join(' · ')}
           </Text>
           <Text variant="label" color="accent" numberOfLines={height ? 1 : 2}>
             {when}
@@ -115,6 +118,9 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: shadow.resting,
   },
+  // The strip's tint is close to the page's, and would blur the card's top edge.
+  edged: { boxShadow: `0 0 0 1px ${colors.divider}, ${shadow.resting}` },
+  filledStrip: { backgroundColor: colors.accent },
   fill: { flex: 1 },
   strip: {
     flexDirection: 'row',

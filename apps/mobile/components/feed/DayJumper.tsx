@@ -9,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { SettingsGroup, SettingsRow } from '../Settings';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { countOf } from '../wording';
 import { selectNextFrom } from './usePaging';
 
 interface Props {
@@ -16,10 +17,8 @@ interface Props {
   onJump: (date: CalendarDate) => void;
 }
 
-function countOf({ events, runningNow }: FeedDay): string {
-  if (events.length === 0) return `${runningNow.length} running`;
-  return events.length === 1 ? '1 event' : `${events.length} events`;
-}
+const summaryOf = ({ events, runningNow }: FeedDay) =>
+  events.length === 0 ? `${runningNow.length} running` : countOf(events.length, 'event');
 
 function DayList({ days, onJump }: Props) {
   const dispatch = useAppDispatch();
@@ -34,7 +33,7 @@ function DayList({ days, onJump }: Props) {
             label={formatDate(day.date, 'EEEE, MMM d')}
             trailing={
               <Text variant="caption" color="muted">
-                {countOf(day)}
+                {summaryOf(day)}
               </Text>
             }
             onPress={() => onJump(day.date)}

@@ -79,7 +79,8 @@ function FilterList({ onClose, onSave }: { onClose: () => void; onSave: () => vo
   const dispatch = useAppDispatch();
   const saved = useAppSelector(selectSavedFilters);
   const activeId = useAppSelector(selectActiveSavedFilter)?.id;
-  const canSave = useAppSelector((state) => !isEmptyFilter(selectActiveFilter(state)));
+  const active = useAppSelector(selectActiveFilter);
+  const canSave = !isEmptyFilter(active);
   const neighborhoods = useAppSelector((state) => state.catalog.neighborhoods);
 
   function manage() {
@@ -106,11 +107,11 @@ function FilterList({ onClose, onSave }: { onClose: () => void; onSave: () => vo
           ))}
         </SettingsGroup>
       )}
-      {!canSave && (
-        <Text color="muted">
-          Set a category, dates, Free or neighborhoods, then save them here to use again.
-        </Text>
-      )}
+      <Text color="muted">
+        {canSave
+          ? `Showing now: ${describeFilter(active, neighborhoods)}`
+          : 'Set a category, dates, Free or neighborhoods, then save them here to use again.'}
+      </Text>
       <Button
         icon="bookmark-outline"
         label="Save current filter"

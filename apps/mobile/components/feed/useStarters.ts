@@ -9,10 +9,11 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUpcomingEvents } from '../../store/ranking';
 
 const STARTER_COUNT = 8;
+const ENOUGH_REACTIONS = 3;
 /** With fewer events than this, the feed itself is as quick to react to. */
 const FEWEST_EVENTS = 2 * STARTER_COUNT;
 
-/** Events for someone with no reactions. They stay through the first ones, until a reorder. */
+/** Events for someone who has hardly reacted yet. The row holds still until the feed is reordered. */
 export function useStarters(
   { filter, places, neighborhoodOf, now }: FeedView,
   settled: Ranking | null,
@@ -22,10 +23,15 @@ export function useStarters(
     ({ session, account }) => account.isLoaded && !session.hasDismissedStarters,
   );
   return useMemo(() => {
-    if (!isWelcome || settled?.taste.reactions.length !== 0 || !isEmptyFilter(filter)) return [];
+    if (!isWelcome || !settled || !isEmptyFilter(filter)) return [];
+    if (settled.taste.reactions.length >= ENOUGH_REACTIONS) return [];
     const isWanted = eventFilter(filter, places, neighborhoodOf);
     const open = upcoming.filter(
-      (event) => isWanted(event) && !settled.match(event).exclusion && nextDateOf(event, now),
+      (event) =>
+        isWanted(event) &&
+        !settled.reactionTo(event) &&
+        !settled.match(event).exclusion &&
+        nextDateOf(event, now),
     );
     return open.length < FEWEST_EVENTS ? [] : pickStarters(open, STARTER_COUNT);
   }, [isWelcome, settled, filter, places, neighborhoodOf, upcoming, now]);

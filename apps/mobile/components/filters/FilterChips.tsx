@@ -1,5 +1,5 @@
 import { CATEGORY_LABELS } from '@arts-events/domain/display';
-import { isEmptyFilter, NO_FILTER } from '@arts-events/domain/filters';
+import { NO_FILTER } from '@arts-events/domain/filters';
 import { CATEGORIES, DATE_RANGES, type Filter } from '@arts-events/domain/records';
 import { type PropsWithChildren, useState } from 'react';
 import { withItems } from '../../store/choices';
@@ -28,32 +28,38 @@ export function FilterChips({ filter, onChange, children }: Props) {
   const close = () => setOpen(null);
   const done = <Button label="Done" onPress={close} />;
   const sheetOf = (part: Part) => ({ title: part, isOpen: open === part, onClose: close });
-  const opener = (part: Part, value: string | undefined) => (
-    <Chip
-      label={value ?? part}
-      accessibilityLabel={value ? `${part}: ${value}` : part}
-      trailingIcon="chevron-down"
-      isActive={value !== undefined}
-      onPress={() => setOpen(part)}
-    />
-  );
+  const opener = (part: Part, value: string | undefined) => ({
+    key: part,
+    label: value ?? part,
+    accessibilityLabel: value ? `${part}: ${value}` : part,
+    trailingIcon: 'chevron-down' as const,
+    isActive: value !== undefined,
+    onPress: () => setOpen(part),
+  });
+  const chips = [
+    opener('Dates', labels.dates),
+    opener('Category', labels.categories),
+    {
+      key: 'Free',
+      role: 'checkbox' as const,
+      label: 'Free',
+      isActive: filter.freeOnly,
+      onPress: () => change({ freeOnly: !filter.freeOnly }),
+    },
+    opener('Neighborhoods', labels.neighborhoods),
+  ];
+  const draw = ({ key, ...chip }: (typeof chips)[number]) => <Chip key={key} {...chip} />;
 
+  // The row is wider than a phone, so the chips that narrow the list lead it.
+  const inForce = chips.filter(({ isActive }) => isActive);
   return (
     <>
-      <ChipRow>
-        {!isEmptyFilter(filter) && (
-          <Chip icon="close" label="Clear" onPress={() => onChange(NO_FILTER)} />
+      <ChipRow rewindsOn={inForce.length}>
+        {inForce.length > 0 && (
+          <Chip icon="close" accessibilityLabel="Clear" onPress={() => onChange(NO_FILTER)} />
         )}
         {children}
-        {opener('Category', labels.categories)}
-        {opener('Dates', labels.dates)}
-        <Chip
-          role="checkbox"
-          label="Free"
-          isActive={filter.freeOnly}
-          onPress={() => change({ freeOnly: !filter.freeOnly })}
-        />
-        {opener('Neighborhoods', labels.neighborhoods)}
+        {[...inForce, ...chips.filter(({ isActive }) => !isActive)].map(draw)}
       </ChipRow>
       <Sheet {...sheetOf('Category')} footer={done}>
         <SettingsGroup>

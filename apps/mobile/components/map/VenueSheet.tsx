@@ -5,7 +5,7 @@ import { CATEGORY_ICONS } from '../events/category-icons';
 import { EventCard } from '../events/EventCard';
 import { SettingsGroup, SettingsRow } from '../Settings';
 import { Sheet } from '../Sheet';
-import { countOf } from './map-props';
+import { byName, countOf } from '../wording';
 import type { VenueDay } from './useVenueDays';
 
 interface Props {
@@ -69,9 +69,7 @@ function VenueEvents({ venueDay: { venue, entries }, position, onLeave }: Events
 
 function VenueList({ venueDays, position, onSelect }: Props) {
   const sorted = [...venueDays].sort(({ venue: a }, { venue: b }) =>
-    position
-      ? distanceMeters(position, a) - distanceMeters(position, b)
-      : a.name.localeCompare(b.name),
+    position ? distanceMeters(position, a) - distanceMeters(position, b) : byName(a, b),
   );
   return (
     <SettingsGroup>

@@ -1,5 +1,6 @@
 import type { Circle, Point } from '@arts-events/domain/geo';
 import type { Category, Venue } from '@arts-events/domain/records';
+import { countOf } from '../wording';
 
 export interface MapPin {
   venue: Venue;
@@ -21,9 +22,6 @@ export interface VenueMapProps {
 }
 
 export const MAP_LABEL = 'Map of venues';
-
-export const countOf = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const pinLabel = ({ venue, eventCount }: MapPin): string =>
   `${venue.name}, ${countOf(eventCount, 'event')}`;

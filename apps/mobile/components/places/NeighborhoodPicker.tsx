@@ -6,6 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { space } from '../../theme/scales';
 import { Chip, ChipWrap } from '../Chip';
 import { SettingsGroup, SwitchRow } from '../Settings';
+import { byName } from '../wording';
 
 interface Props {
   pickedIds: string[];
@@ -41,9 +42,7 @@ export function NeighborhoodChips({
 export function NeighborhoodPicker({ pickedIds, onChange }: Props) {
   const all = useAppSelector((state) => state.catalog.neighborhoods);
   return REGIONS.map((region) => {
-    const neighborhoods = all
-      .filter((one) => one.region === region)
-      .sort((a, b) => a.name.localeCompare(b.name));
+    const neighborhoods = all.filter((one) => one.region === region).sort(byName);
     const ids = neighborhoods.map(({ id }) => id);
     const count = ids.filter((id) => pickedIds.includes(id)).length;
     if (ids.length === 0) return null;

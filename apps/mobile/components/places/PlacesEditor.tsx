@@ -12,6 +12,7 @@ import { EmptyState } from '../EmptyState';
 import { SearchBar } from '../SearchBar';
 import { SettingsGroup } from '../Settings';
 import { Text } from '../Text';
+import { byName } from '../wording';
 import { NeighborhoodChips, NeighborhoodPicker } from './NeighborhoodPicker';
 import { VenueStanceButtons } from './VenueStanceButtons';
 
@@ -61,7 +62,7 @@ function AllVenues(props: Props) {
   const [atFirst] = useState(props.choices);
   const sorted = useMemo(() => {
     const rank = ({ id }: Venue) => (stanceOn(atFirst, id) ? 0 : 1);
-    return [...venues].sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
+    return [...venues].sort((a, b) => rank(a) - rank(b) || byName(a, b));
   }, [venues, atFirst]);
   return <VenueList venues={sorted} {...props} />;
 }
