@@ -41,7 +41,8 @@ export async function openContext(
   const db = given.db ?? (await openDatabase(locationOf(settings)));
   const clock = given.clock ?? clockOf(settings);
   const log = given.log ?? createLogger(settings.logLevel);
-  const publicUrl = settings.publicUrl ?? `http://localhost:${settings.port}`;
+  const scheme = settings.certificate ? 'https' : 'http';
+  const publicUrl = settings.publicUrl ?? `${scheme}://localhost:${settings.port}`;
   const parts = { db, clock, log, region, tasks: createTasks(log) };
   return {
     ...parts,

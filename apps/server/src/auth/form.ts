@@ -38,7 +38,12 @@ export async function submitForm<Schema extends AnyObjectSchema>(
   reply: FastifyReply,
   form: Form<Schema>,
 ): Promise<FastifyReply> {
-  const typed: { email?: unknown } = { ...(reply.request.body ?? {}) };
+  // A repeated field arrives as a list, and counts as not filled in.
+  const typed = Object.fromEntries(
+    Object.entries(reply.request.body ?? {}).filter(
+      ([name, value]) => Object.hasOwn(form.schema.fields, name) && typeof value === 'string',
+    ),
+  );
   try {
     return await form.submit(await form.schema.validate(typed, { abortEarly: false }));
   } catch (error) {

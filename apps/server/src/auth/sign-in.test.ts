@@ -93,6 +93,11 @@ describe('signing in', () => {
     );
   });
 
+  it('shows the form again when a field is repeated', async () => {
+    const { status, body } = await submit(server, 'sign-in', 'email=a&email=b&constructor=1');
+    expect([status, body]).toEqual([400, expect.stringContaining('Enter an email address')]);
+  });
+
   it('allows an address ten tries at an account in a quarter of an hour, across processes', async () => {
     await submit(server, 'sign-up');
     const other = await startOwnServer({ db: server.db });

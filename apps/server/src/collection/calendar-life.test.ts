@@ -206,3 +206,11 @@ describe('a missing price', () => {
     expect((await startWithPages(undefined)).askedCount).toBe(3);
   });
 });
+
+it('reads a source afresh after a run with the clock set ahead', async () => {
+  const town = await startTown();
+  town.list([show('Alder', 10), show('Oak', 90)]);
+  await town.collectOn(60);
+  await town.collectOn(0, { isScheduled: true });
+  expect((await town.events()).map(({ title }) => title)).toEqual(['Alder', 'Oak']);
+});

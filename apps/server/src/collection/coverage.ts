@@ -9,7 +9,7 @@ import type { Instant, Region } from '@arts-events/domain/records';
 import { type CollectionContext, whyOff } from './due';
 import { readSourceState } from './sources';
 
-export interface SourceHealth extends Partial<Health> {
+interface SourceHealth extends Partial<Health> {
   status: 'off' | 'unchecked' | 'ok' | 'flagged';
   offReason: string | null;
   nextCheckAt: Instant | null;

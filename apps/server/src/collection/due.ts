@@ -1,7 +1,7 @@
 import type { Source } from '@arts-events/collector/catalog/catalog';
 import { nextCheckAt } from '@arts-events/collector/health/health';
 import { entryDigestOf } from '@arts-events/collector/source/state';
-import { instantOf } from '@arts-events/domain/time';
+import { HOUR_MS, instantOf } from '@arts-events/domain/time';
 import type { Context } from '../context';
 import { readSummaries, type SourceSummary } from './sources';
 
@@ -14,9 +14,9 @@ export function whyOff({ enabled, note, apiKey }: Source, env = process.env): st
 }
 
 export function isDue(source: Source, summary: SourceSummary | undefined, now: Date): boolean {
-  return (
-    summary?.entryDigest !== entryDigestOf(source) || nextCheckAt(summary.health) <= instantOf(now)
-  );
+  if (summary?.entryDigest !== entryDigestOf(source)) return true;
+  const wasClockAhead = summary.health.lastCheckedAt > instantOf(+now + HOUR_MS);
+  return wasClockAhead || nextCheckAt(summary.health) <= instantOf(now);
 }
 
 export async function readDueSources({ db, clock, region }: CollectionContext): Promise<Source[]> {

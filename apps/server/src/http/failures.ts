@@ -7,8 +7,17 @@ import { HttpError } from '../errors';
 const RETRY_AFTER_SECONDS = 5;
 const MAX_MESSAGE_LENGTH = 300;
 
+/** yup words a fault of the whole for programmers, and throws TypeErrors at some wrong shapes. */
+function faultOf(error: FastifyError): string {
+  const part = error.validationContext === 'body' ? 'body' : 'address';
+  const fault = ValidationError.isError(error) ? (error.inner[0] ?? error) : null;
+  if (fault?.path) return fault.message;
+  if (fault && part === 'body') return 'The request’s body must be a JSON object.';
+  return `The request’s ${part} has a field that is unknown, repeated or of the wrong type.`;
+}
+
 function refusalOf(error: FastifyError): [number, string] | null {
-  if (ValidationError.isError(error)) return [400, error.errors[0] ?? error.message];
+  if (ValidationError.isError(error) || error.validationContext) return [400, faultOf(error)];
   if (error instanceof HttpError) return [error.statusCode, error.message];
   return error.statusCode && error.statusCode < 500 ? [error.statusCode, error.message] : null;
 }

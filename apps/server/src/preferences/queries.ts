@@ -6,7 +6,7 @@ import type { Database } from '../db/database';
 import type { PreferencesRow } from '../db/tables/taste';
 import { withUserLock } from '../db/user-lock';
 
-export interface StoredPreferences extends Preferences {
+interface StoredPreferences extends Preferences {
   removedTerms: string[];
 }
 

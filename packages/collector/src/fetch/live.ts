@@ -14,7 +14,7 @@ const MAX_REDIRECTS = 5;
 const TIMEOUT_MS = 30_000;
 const LONGEST_CRAWL_DELAY_MS = 30_000;
 
-export interface LiveOptions {
+interface LiveOptions {
   clock: Clock;
   /** Where API keys are read from. */
   env?: Environment;

@@ -14,7 +14,7 @@ const captureSchema = object({
   copy: string(),
 });
 
-export type Capture = InferType<typeof captureSchema>;
+type Capture = InferType<typeof captureSchema>;
 
 export async function readManifest(file: string): Promise<Capture[]> {
   try {

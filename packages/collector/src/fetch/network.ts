@@ -27,7 +27,7 @@ export type Fetch = (request: FetchRequest) => Promise<Fetched>;
 /** Gives each source its own way out, since what may be reached depends on who is asking. */
 export type Network = (source: Pick<Source, 'url' | 'apiKey'>) => Fetch;
 
-export type FetchFailure =
+type FetchFailure =
   /** The site, or its robots.txt, turns us away. */
   | 'blocked'
   /** The site asks us to come back later. */

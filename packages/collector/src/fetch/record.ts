@@ -15,7 +15,7 @@ function fileFor(url: string, { body, contentType }: Fetched): string {
   return `${slugOf(siteOf(url))}/${page}-${digestOf(body)}.${extension ?? 'txt'}`;
 }
 
-export interface Recorder {
+interface Recorder {
   network: Network;
   /** Writes `manifest.json`, keeping the captures that the folder already had. */
   save(): Promise<void>;

@@ -19,7 +19,7 @@ export const FLAG_MEANINGS = {
   partial: 'some of its pages were not read',
   'small-hours': 'its times bunch before 5 AM, which suggests a wrong time zone',
 };
-export type HealthFlag = keyof typeof FLAG_MEANINGS;
+type HealthFlag = keyof typeof FLAG_MEANINGS;
 
 export interface Health {
   flags: HealthFlag[];

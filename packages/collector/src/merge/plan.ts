@@ -15,7 +15,7 @@ import { matchEvents, type Published } from './match';
 /** A listing that only becomes an event later, through a change of the catalog, is not news. */
 const NEWS_LIFE_MS = DAY_MS;
 
-export interface StoredEvent extends Published {
+interface StoredEvent extends Published {
   /** The picture that it has, or waits for. */
   image: ImageSource | null;
 }

@@ -13,7 +13,7 @@ const MAX_FAILURES = 3;
 /** A site whose first few pages give no price is not asked for the rest. */
 const PRICE_SAMPLE_SIZE = 3;
 
-export interface DetailReader {
+interface DetailReader {
   fetch: Fetch;
   clock: Clock;
   /** The listing pages, whose site is the only one that is asked for details. */

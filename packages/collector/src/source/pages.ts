@@ -1,4 +1,4 @@
-import { DAY_MS, instantOf, msOf, REGION_ZONE } from '@arts-events/domain/time';
+import { DAY_MS, HOUR_MS, instantOf, msOf, REGION_ZONE } from '@arts-events/domain/time';
 import { digestOf } from '../digest';
 import { describeError, type Fetch, type FetchRequest } from '../fetch/network';
 import type { Listing } from '../listing';
@@ -50,7 +50,9 @@ async function readPage(
   reader: PageReader,
 ): Promise<Page> {
   const memory = reader.remembered[index];
-  const known = memory && +reader.now - msOf(memory.readAt) < READING_LIFE_MS ? memory : undefined;
+  const ageMs = memory ? +reader.now - msOf(memory.readAt) : Infinity;
+  // A reading made with the clock set ahead has left out what was past by then.
+  const known = ageMs > -HOUR_MS && ageMs < READING_LIFE_MS ? memory : undefined;
   const validators = known?.url === request.url ? known.validators : undefined;
   const response = await reader.fetch({ ...request, validators });
   const { fetchedAt } = response;

@@ -14,7 +14,7 @@ export interface Check extends Answer {
   newsAt: Instant | null;
 }
 
-export interface Tracking {
+interface Tracking {
   tracked: TrackedListing[];
   /** What each listing just read is tracked as. Past ones that were never tracked are absent. */
   found: Map<Listing, TrackedListing>;

@@ -6,7 +6,7 @@ import type { Listing } from '../listing';
 /** A past listing is kept this long, so that a run stays one run as its showings go by. */
 export const PAST_LISTING_DAYS = 14;
 
-export interface Absence {
+interface Absence {
   since: CalendarDate;
   /** How many listings the answer before that day had. */
   earlierCount: number;

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { OAUTH_CLIENT_ID } from '@arts-events/domain/api';
 
-export const REDIRECT_URI = 'artsevents://signed-in';
-export const VERIFIER = 'v'.repeat(50);
+const REDIRECT_URI = 'artsevents://signed-in';
+const VERIFIER = 'v'.repeat(50);
 export const ADA = { email: 'ada@example.org', password: 'correct horse' };
 
 /** The app's request. A change to undefined leaves that parameter out. */

@@ -1,6 +1,6 @@
 import type { DateRange, Instant, Platform } from '@arts-events/domain/records';
 
-export interface UsersTable {
+interface UsersTable {
   id: string;
   auth_subject: string;
   /** Lowercase, and unique among the accounts that are not being deleted. */
@@ -10,7 +10,7 @@ export interface UsersTable {
   deletion_requested_at: Instant | null;
 }
 
-export interface SessionsTable {
+interface SessionsTable {
   token_hash: string;
   user_id: string;
   created_at: Instant;
@@ -18,7 +18,7 @@ export interface SessionsTable {
   used_at: Instant | null;
 }
 
-export interface AuthCodesTable {
+interface AuthCodesTable {
   code_hash: string;
   user_id: string;
   redirect_uri: string;
@@ -27,14 +27,14 @@ export interface AuthCodesTable {
   expires_at: Instant;
 }
 
-export interface PasswordResetsTable {
+interface PasswordResetsTable {
   token_hash: string;
   user_id: string;
   expires_at: Instant;
 }
 
 /** Counts tries by email, whether or not it has an account, so that a refusal gives nothing away. */
-export interface AuthAttemptsTable {
+interface AuthAttemptsTable {
   email_hash: string;
   /** What is counted: `reset`, `sign-in`, or `sign-in` with a digest of the network address. */
   purpose: string;
@@ -42,7 +42,7 @@ export interface AuthAttemptsTable {
   expires_at: Instant;
 }
 
-export interface InvitesTable {
+interface InvitesTable {
   id: string;
   inviter_id: string;
   token: string;
@@ -64,7 +64,7 @@ export interface SavedFiltersTable {
   is_default: number;
 }
 
-export interface CalendarLinksTable {
+interface CalendarLinksTable {
   user_id: string;
   id: string;
   event_id: string;
@@ -73,7 +73,7 @@ export interface CalendarLinksTable {
   occurrence_at: Instant;
 }
 
-export interface NotificationPrefsTable {
+interface NotificationPrefsTable {
   user_id: string;
   enabled: number;
   daily_cap: number;
@@ -81,7 +81,7 @@ export interface NotificationPrefsTable {
   quiet_end: string;
 }
 
-export interface PushTokensTable {
+interface PushTokensTable {
   /** A digest of the user and the token, which can be too long for an index. */
   id: string;
   user_id: string;
@@ -91,11 +91,11 @@ export interface PushTokensTable {
 }
 
 /** The announced events that every user has been scored against. */
-export interface ScoredAnnouncementsTable {
+interface ScoredAnnouncementsTable {
   event_id: string;
 }
 
-export interface MatchScoresTable {
+interface MatchScoresTable {
   user_id: string;
   event_id: string;
   score: number;
@@ -104,7 +104,7 @@ export interface MatchScoresTable {
   is_held: number;
 }
 
-export interface SentNotificationsTable {
+interface SentNotificationsTable {
   id: string;
   user_id: string;
   event_id: string;
@@ -113,7 +113,7 @@ export interface SentNotificationsTable {
   delivered_at: Instant | null;
 }
 
-export interface AlertOutboxTable {
+interface AlertOutboxTable {
   push_token_id: string;
   notification_id: string;
   /** The request that it was handed to, which may be repeated. Null while it waits. */

@@ -15,7 +15,7 @@ export interface PreferencesRow {
   updated_at: Instant;
 }
 
-export interface ReactionRow {
+interface ReactionRow {
   user_id: string;
   /** The event's id at the time. It may since have been merged into another. */
   event_id: string;
