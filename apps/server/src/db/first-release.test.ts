@@ -68,7 +68,7 @@ describe('a database written by the first release', () => {
   });
 
   it('honors its sessions, passwords, codes, reset links and invites', async () => {
-    const user = { email: ADA.email, id: '994c6ebc-77a0-4c15-8bd1-89de077415c3' };
+    const user = { email: ADA.email, id: 'c391e3a1-42f3-4ff7-b1fa-61f7d74bd8db' };
     expect(await read('/me')).toMatchObject({ user, hasPreferences: true });
     expect((await exchange(server, 'unused-code')).body.user).toMatchObject(user);
     expect((await enter(server, 'sign-in', ADA)).user).toMatchObject(user);

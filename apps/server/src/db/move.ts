@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql } from 'kysely';
 import { inBatches } from '../collection/batches';
 import { codeOf, OperatorError } from '../errors';
-import { type Database, openDatabase } from './database';
+import { assertExists, type Database, openDatabase } from './database';
 import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
 import type { Tables } from './schema';
@@ -89,7 +88,7 @@ async function copyAll(source: Sqlite.Database, transaction: Database) {
  * rows each table had. The file is kept.
  */
 export async function moveToPostgres(file: string, url: string): Promise<Map<string, number>> {
-  if (!existsSync(file)) throw new OperatorError(`There is no database at ${file}.`);
+  assertExists({ file });
   // Both sides must be at the same migration.
   await (await openDatabase({ file })).destroy();
   const source = openAlone(file);

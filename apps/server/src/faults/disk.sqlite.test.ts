@@ -18,6 +18,8 @@ const integrityOf = async (db) => (await sql`pragma integrity_check`.execute(db)
 it('refuses writes on a full disk, goes on reading, and has lost none that it acknowledged', async () => {
   const events = makeEvents(300);
   const { tokens, query, serve } = await deploy({ events });
+  // A stale bundle is rebuilt by the next command, which needs room for it.
+  await runCommand(['--version']);
   const full = await serve({}, withRoomFor(1024));
   const liking = startLiking(full, tokens, events);
   expect(await liking.stopped).toEqual(tokens.map(() => 503));

@@ -1,9 +1,11 @@
+import { writeCatalog } from '@arts-events/collector/catalog/testing/write-catalog';
 import { startSite } from '@arts-events/collector/fetch/testing/site';
-import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { parseEvent } from '../collection/store';
-import { calendar, day, FEED, show } from '../collection/testing/town';
-import { runCommand } from '../testing/processes';
+import { calendar, day, FEED, makeFolder, show } from '../collection/testing/town';
+import { writeFirstRelease } from '../db/testing/first-release';
+import { createTestLocation } from '../testing/database';
+import { envFor, runCommand, startServing } from '../testing/processes';
 import {
   deploy,
   expectNoneLost,
@@ -23,7 +25,7 @@ describe('after kill -9', () => {
     await first.stop('SIGKILL');
     expect(await liking.stopped).toEqual(tokens.map(() => 'dropped'));
 
-    const second = await serve(killAt('insert into "reactions"'));
+    const second = await serve({}, killAt('insert into "reactions"'));
     const [token, eventId] = liking.acknowledged[0].split(' ');
     await expect(second.react(token, eventId, 'dislike')).rejects.toThrow();
     expect((await second.ended).code).toBe('SIGKILL');
@@ -41,7 +43,7 @@ describe('after kill -9', () => {
     const { env, tokens, query, serve } = await deploy({ catalog, peopleCount: 1 });
     const now = (hour) => `${day(0)}T${hour}:00:00-05:00`;
     const collect = async (hour, fault, ...flags) =>
-      (await runCommand(['collect', '--now', now(hour), ...flags], { ...env, ...fault })).code;
+      (await runCommand(['collect', '--now', now(hour), ...flags], env, fault)).code;
     const rowsOf = (table) =>
       query((db) => db.selectFrom(table).select('record').orderBy('id').execute());
 
@@ -70,18 +72,22 @@ describe('after kill -9', () => {
   });
 
   it('during a migration, the next start makes it again, and the earlier records are there', async () => {
-    const events = makeEvents(1);
-    const { env, tokens, query, serve } = await deploy({ events, peopleCount: 1 });
-    await query(async (db) => {
-      for (const table of ['preferences', 'reactions']) await db.schema.dropTable(table).execute();
-      await db.schema.dropTable('leases').execute();
-      await sql`delete from kysely_migration where name >= '0003'`.execute(db);
-    });
-    const fault = killAt('create table "reactions"');
-    expect((await runCommand(['sources'], { ...env, ...fault })).code).toBe('SIGKILL');
+    const { location, remove } = await createTestLocation();
+    onTestFinished(remove);
+    await writeFirstRelease(
+      location,
+      `alter table sessions drop column used_at;
+       alter table alert_outbox drop column request_id;
+       delete from kysely_migration where name = '0005-receipts';`,
+    );
+    const env = { ...envFor(location), ARTS_CATALOG: writeCatalog(makeFolder()) };
+    const serve = ['serve', '--no-collect', '--now', '2027-03-02T17:01:00Z'];
+    // The tables have been altered by then, but the migration is not yet recorded.
+    const fault = killAt('insert into "kysely_migration" ');
+    expect((await runCommand([...serve, '--port', '0'], env, fault)).code).toBe('SIGKILL');
 
-    const server = await serve();
-    expect((await server.choose(tokens[0], { categories: ['film'] })).status).toBe(200);
-    expect((await server.react(tokens[0], events[0].id, 'like')).status).toBe(200);
+    const server = await startServing(serve, env);
+    const { body } = await server.request('GET', '/reactions', { token: 'ada-token' });
+    expect(body).toMatchObject([{ kind: 'like' }, { kind: 'hide' }]);
   });
 });

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { writeCatalog } from '@arts-events/collector/catalog/testing/write-catalog';
 import { makeEvent } from '@arts-events/domain/testing/factories';
 import { expect, onTestFinished, vi } from 'vitest';
@@ -9,11 +10,9 @@ import { startTestServer, TEST_NOW } from '../../testing/test-server';
 
 export const makeEvents = (length) => Array.from({ length }, () => makeEvent());
 
-/** The settings that make a command die just before a statement. See kill-at.js. */
+/** The options that make a command die just before a statement. */
 export const killAt = (statement, count = 1) => ({
-  NODE_OPTIONS: `--import ${new URL('kill-at.js', import.meta.url)}`,
-  KILL_AT: statement,
-  KILL_AT_COUNT: String(count),
+  command: [process.execPath, join(import.meta.dirname, 'kill-at.js'), statement, String(count)],
 });
 
 /**

@@ -1,15 +1,20 @@
 /**
- * Loaded before the command, this sends its process SIGKILL just before the KILL_AT_COUNT-th
- * statement that starts with KILL_AT. A kill from outside would rarely hit so narrow a gap.
+ * `kill-at.js STATEMENT COUNT ARGS…` is `arts-events ARGS…`, but sends itself SIGKILL just before
+ * the COUNT-th statement that starts with STATEMENT. A kill from outside would rarely hit so narrow
+ * a gap. It runs the source, since the bundle has a Kysely of its own.
  */
 import { DefaultQueryExecutor } from 'kysely';
+import { register } from 'tsx/esm/api';
 
-const { KILL_AT = '', KILL_AT_COUNT } = process.env;
+const [statement, count] = process.argv.splice(2, 2);
 const { executeQuery } = DefaultQueryExecutor.prototype;
 let seenCount = 0;
 
 DefaultQueryExecutor.prototype.executeQuery = function (query) {
-  if (query.sql.startsWith(KILL_AT)) seenCount += 1;
-  if (seenCount === Number(KILL_AT_COUNT)) process.kill(process.pid, 'SIGKILL');
+  if (query.sql.startsWith(statement)) seenCount += 1;
+  if (seenCount === Number(count)) process.kill(process.pid, 'SIGKILL');
   return executeQuery.call(this, query);
 };
+
+register();
+await import('../../cli/main.ts');
