@@ -14,14 +14,14 @@ export function parseJson(text: string): unknown {
 function step(value: unknown, part: string): unknown[] {
   if (!isObject(value)) return [];
   if (part === '*') return Object.values(value).flat();
-  const [key = '', wanted] = part.split('=');
-  if (wanted !== undefined) return String(value[key]) === wanted ? [value] : [];
+  const [key = '', sign, wanted] = part.split(/(!?=)/);
+  if (sign) return (String(value[key]) === wanted) === (sign === '=') ? [value] : [];
   return [value[key]].flat();
 }
 
 /**
  * The values at a dotted path, through any arrays on the way. `*` takes every member, `key=value`
- * keeps the objects that match, and of `a|b` the first path that has a value is used.
+ * keeps the objects that match and `key!=value` the rest, and of `a|b` the first path that has a value is used.
  */
 export function valuesAt(root: unknown, paths: string | undefined): unknown[] {
   for (const path of paths?.split('|') ?? []) {

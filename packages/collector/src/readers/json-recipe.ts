@@ -43,6 +43,8 @@ export interface JsonRecipe extends Partial<Record<Field, string>> {
   /** Dates as people write them, used where there is no `start`. */
   when?: string[];
   address?: string[];
+  /** A path from the data that says that the list goes on, where no address leads there. */
+  hasMore?: string;
   next?: string | ((data: unknown, url: URL) => string | undefined);
 }
 
@@ -109,6 +111,7 @@ export const jsonReader = (recipe: JsonRecipe): Reader => ({
     });
     const { next } = recipe;
     const nextUrl = typeof next === 'function' ? next(data, new URL(page.url)) : textAt(data, next);
-    return findingsOf(entries, page.url, nextUrl);
+    const hasMore = valuesAt(data, recipe.hasMore).length > 0 || undefined;
+    return { ...findingsOf(entries, page.url, nextUrl), hasMore };
   },
 });

@@ -1,6 +1,21 @@
 import { type CheerioAPI, loadBuffer } from 'cheerio';
 import { parseJson } from './json-path';
-import type { ReadContext, Reading, SourceResponse } from './reader';
+import { type ReadContext, type Reading, type SourceResponse, UnreadableError } from './reader';
+
+/** Cut-off JSON, or XML that is not XHTML: read as a page, either would yield nonsense. */
+const OTHER_FORMAT = /^\s*(?:\[\s*)?\{\s*"|^<\?xml(?![^]{0,2000}<html)/i;
+const MAX_NESTING = 3000;
+const NESTING_TAG = /<(\/?)(?:div|section|article|ul|ol|table|blockquote|span)[\s>]/gi;
+
+/** Parsing takes time in the square of the depth, so the depth is estimated first. */
+function throwIfTooDeep(html: string): void {
+  let depth = 0;
+  for (const [, slash] of html.matchAll(NESTING_TAG)) {
+    depth = Math.max(0, depth + (slash ? -1 : 1));
+    if (depth > MAX_NESTING)
+      throw new UnreadableError(`The page is nested over ${MAX_NESTING} levels deep.`);
+  }
+}
 
 /** A response, parsed at most once in each form that a reader asks for. */
 export class Page {
@@ -21,12 +36,15 @@ export class Page {
     const fragment = this.text.startsWith('"') && parseJson(this.text);
     this.body = typeof fragment === 'string' ? Buffer.from(fragment) : body;
     this.json = /^\s*[[{]/.test(this.text) ? parseJson(this.text) : undefined;
-    this.isHtml = this.json === undefined && /<[a-z!]/i.test(this.text);
+    this.isHtml =
+      this.json === undefined && /<[a-z!]/i.test(this.text) && !OTHER_FORMAT.test(this.text);
   }
 
   get $(): CheerioAPI {
+    if (this.document) return this.document;
+    throwIfTooDeep(this.text);
     const encoding = { defaultEncoding: 'utf-8', transportLayerEncodingLabel: this.charset };
-    return (this.document ??= loadBuffer(this.body, { encoding }));
+    return (this.document = loadBuffer(this.body, { encoding }));
   }
 }
 

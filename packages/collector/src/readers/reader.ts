@@ -19,6 +19,8 @@ export interface Reading {
   listings: Listing[];
   /** The next page of the same list, if the response has one. */
   nextUrl?: string;
+  /** The list goes on, but only a visitor's browser can load the rest. */
+  hasMore?: boolean;
   /** A sentence for each entry that could not be read, naming it. */
   problems: string[];
 }

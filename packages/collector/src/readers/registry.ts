@@ -11,14 +11,15 @@ import { carbonhouse } from './recipes/carbonhouse';
 import { communico } from './recipes/communico';
 import { dice } from './recipes/dice';
 import { elfsight } from './recipes/elfsight';
-import { eventbrite } from './recipes/eventbrite';
+import { eventbrite, eventbriteOrganizer } from './recipes/eventbrite';
 import { eventsCalendar } from './recipes/events-calendar';
-import { filmbot } from './recipes/filmbot';
+import { filmbot, filmbotJson } from './recipes/filmbot';
 import { imp } from './recipes/imp';
 import { localist } from './recipes/localist';
 import { ovationTix } from './recipes/ovationtix';
 import { plot } from './recipes/plot';
 import { rockhouse } from './recipes/rockhouse';
+import { seatEngine } from './recipes/seatengine';
 import { seeTickets } from './recipes/see-tickets';
 import { squarespace, squarespaceJson } from './recipes/squarespace';
 import { ticketmaster } from './recipes/ticketmaster';
@@ -40,6 +41,8 @@ const JSON_RECIPES = [
   localist,
   ovationTix,
   eventbrite,
+  eventbriteOrganizer,
+  filmbotJson,
   dice,
   agile,
   elfsight,
@@ -56,6 +59,7 @@ const HTML_RECIPES = [
   ...ticketWeb,
   carbonhouse,
   rockhouse,
+  seatEngine,
   seeTickets,
   squarespace,
 ];

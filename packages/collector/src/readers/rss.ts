@@ -1,11 +1,11 @@
-import { type Cheerio, load } from 'cheerio';
+import { type Cheerio, loadBuffer } from 'cheerio';
 import type { AnyNode } from 'domhandler';
 import { readDateText, type Timing } from '../dates/date-text';
 import { type Entry, findingsOf } from './entry';
 import { htmlToText } from './html-text';
 import { readTiming } from './machine-time';
 import type { Reader } from './page';
-import type { ReadContext } from './reader';
+import { type ReadContext, UnreadableError } from './reader';
 
 type Item = Cheerio<AnyNode>;
 
@@ -56,7 +56,9 @@ export const rss: Reader = {
   id: 'rss',
   read(page, context) {
     if (!/<(rss|feed|rdf:RDF)[\s>]/.test(page.text.slice(0, 2000))) return null;
-    const $ = load(page.text, { xml: true });
+    if (!/<\/(rss|feed|rdf:RDF)\s*>/.test(page.text))
+      throw new UnreadableError('The feed is cut off before its end.');
+    const $ = loadBuffer(page.body, { xml: true });
     return findingsOf(
       $('item, entry')
         .toArray()

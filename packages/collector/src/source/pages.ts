@@ -89,6 +89,7 @@ export async function readFeed(feed: Feed, reader: PageReader): Promise<FeedRead
       // A calendar's "next month" never ends.
       if (pages.slice(-2).every(({ listings }) => listings.length === 0)) break;
     }
+    if (pages.at(-1)?.memory.hasMore) throw new Error('Only a browser can load it');
     return { feed, pages, cutShort: null };
   } catch (error) {
     return {

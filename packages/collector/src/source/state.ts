@@ -17,6 +17,7 @@ export interface PageMemory {
   readAt: Instant;
   reader: string;
   nextUrl?: string;
+  hasMore?: boolean;
   listingIds: string[];
   problems: string[];
 }

@@ -25,7 +25,7 @@ export function createClock(calendar: Component, { now, timeZone }: ReadContext)
     const name = ianaName(id);
     if (name) return namedZone(name);
     const definition = calendar.children.find(
-      (child) => child.name === 'VTIMEZONE' && textOf(child, 'TZID') === id,
+      (child) => child.name === 'VTIMEZONE' && textOf(child, 'TZID')?.trim() === id,
     );
     const described = definition && describedZone(definition, expand, horizonMs + HORIZON_MS);
     return described ?? namedZone(usZoneName(id) ?? home);

@@ -21,6 +21,10 @@ function linesOf(body: Buffer): string[] {
   return new TextDecoder().decode(unfolded).split('\n');
 }
 
+/** A quote that is never closed is dropped. */
+const contentOf = (line: string) =>
+  CONTENT_LINE.exec(line) ?? CONTENT_LINE.exec(line.replace(/"|(?<=[+-]\d\d):(?=\d\d\))/g, ''));
+
 const component = (name: string): Component => ({ name, properties: new Map(), children: [] });
 
 /** Events and zones always open at the top, so that a missing END costs nothing further. */
@@ -28,7 +32,7 @@ export function parseCalendar(body: Buffer): Component {
   const calendar = component('VCALENDAR');
   let open: Component[] = [];
   for (const line of linesOf(body)) {
-    const [, written, parameterText = '', value = ''] = CONTENT_LINE.exec(line.trim()) ?? [];
+    const [, written, parameterText = '', value = ''] = contentOf(line.trim()) ?? [];
     const name = written?.toUpperCase();
     if (name === 'END') open.pop();
     else if (name === 'BEGIN' && value.toUpperCase() !== 'VCALENDAR') {
@@ -39,7 +43,7 @@ export function parseCalendar(body: Buffer): Component {
     } else if (name) {
       const parameters: Property['parameters'] = {};
       for (const [, key = '', quoted, bare = ''] of parameterText.matchAll(PARAMETER)) {
-        parameters[key.toUpperCase()] = quoted ?? bare;
+        parameters[key.toUpperCase()] = quoted ?? bare.trim();
       }
       const { properties } = open.at(-1) ?? calendar;
       if (!properties.has(name)) properties.set(name, []);

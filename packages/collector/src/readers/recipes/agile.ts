@@ -7,7 +7,7 @@ export const agile: JsonRecipe = {
     query: () => ({ showslist: 'true', format: 'json' }),
   },
   items: 'ArrayOfShows',
-  showings: 'CurrentShowings',
+  showings: 'CurrentShowings.DateTBD!=true',
   marker: 'showing.StartDate',
   title: 'Name',
   start: ['showing.StartDate'],
@@ -16,5 +16,7 @@ export const agile: JsonRecipe = {
   url: 'InfoLink',
   image: 'EventImage',
   description: 'ShortDescription',
+  status: 'showing.SalesMessage',
   place: 'showing.Venue.Name',
+  address: ['showing.Venue.Address1', 'showing.Venue.City', 'showing.Venue.State'],
 };

@@ -1,4 +1,6 @@
 import type { HtmlRecipe } from '../html-recipe';
+import { isObject, textAt, valuesAt } from '../json-path';
+import type { JsonRecipe } from '../json-recipe';
 
 /** Filmbot home pages, as at Suns Cinema: the chosen day's times follow each film's card. */
 export const filmbot: HtmlRecipe = {
@@ -13,4 +15,19 @@ export const filmbot: HtmlRecipe = {
   ],
   description: '.show__description',
   soldOut: '+ .showtimes:has(.sold-out):not(:has(.showtime:not(.sold-out)))',
+};
+
+export const filmbotJson: JsonRecipe = {
+  id: 'filmbot',
+  reshape(data) {
+    const movies = new Map(valuesAt(data, 'movies').map((one) => [textAt(one, 'movie_id'), one]));
+    return valuesAt(data, 'showtimes')
+      .filter(isObject)
+      .map((showtime) => ({ ...showtime, movie: movies.get(textAt(showtime, 'movie_id')) }));
+  },
+  items: '',
+  marker: 'movie.movie_name',
+  title: 'movie.movie_name',
+  start: ['datetime'],
+  url: 'purchase_url',
 };

@@ -6,7 +6,7 @@ export const rockhouse: HtmlRecipe = {
   marker: '.eventWrapper .singleEventDate',
   cards: '.eventWrapper',
   title: '.rhp-event__title--list, h2',
-  when: ['.singleEventDate', '.eventDoorStartDate'],
+  when: ['.singleEventDate', '.eventDoorStartDate, .rhp-event__time-text--list'],
   price: '.eventCost',
   place: '.rhpVenueContent',
   status: '.eventCTA, .rhp-event-cta',

@@ -20,7 +20,7 @@ export const squarespace: HtmlRecipe = {
 /** The map pin is left out: it is in New York unless the site's owner moved it. */
 export const squarespaceJson: JsonRecipe = {
   id: 'squarespace',
-  items: 'upcoming|items',
+  items: 'upcoming|items|recordType=12',
   marker: 'startDate',
   emptyMarker: 'collection.typeName=events',
   title: 'title',

@@ -15,7 +15,9 @@ export const wix: JsonRecipe = {
   image: 'mainImage.url',
   description: 'description',
   price: 'registration.ticketing.lowestPrice',
-  isSoldOut: 'registration.ticketing.soldOut',
+  // An event that never had tickets also says `soldOut`, so only a priced one is believed.
+  isSoldOut: 'registration.ticketing.soldOut=true.lowestPrice',
+  hasMore: 'appsWarmupData.*.*.events.hasMore',
   isCancelled: 'status=3',
   place: 'location.name',
   address: ['location.address'],

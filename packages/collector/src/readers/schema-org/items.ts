@@ -43,7 +43,8 @@ function itemOf($: CheerioAPI, scope: Cheerio<AnyNode>, depth = 0): JsonObject {
     const value = isItem
       ? itemOf($, node, depth + 1)
       : (content ?? datetime ?? link ?? node.html()?.trim());
-    item.set(name, [...(item.get(name) ?? []), value]);
+    if (!item.has(name)) item.set(name, []);
+    item.get(name)?.push(value);
   }
   return Object.fromEntries(item);
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@arts-events/domain/time';
 import { readDateText, type Timing } from '../../dates/date-text';
 import { type Entry, findingsOf } from '../entry';
 import { htmlToText, inlineText } from '../html-text';
@@ -7,8 +8,16 @@ import type { Reader } from '../page';
 import type { ReadContext } from '../reader';
 import { jsonLdEvents, microdataEvents } from './items';
 
+/** Eventbrite marks a series up as one span, from its first meeting to its last. */
+function isSeries(event: JsonObject): boolean {
+  const msAt = (path: string) => Date.parse(textAt(event, path) ?? '');
+  const isEventbrite = /\/\/[^/]*eventbrite\./.test(textAt(event, 'url') ?? '');
+  return isEventbrite && msAt('endDate') - msAt('startDate') > 6 * DAY_MS;
+}
+
 function timingOf(event: JsonObject, context: ReadContext): Timing | null {
-  const [start = '', end] = [textAt(event, 'startDate'), textAt(event, 'endDate')];
+  const start = textAt(event, 'startDate') ?? '';
+  const end = isSeries(event) ? undefined : textAt(event, 'endDate');
   const isRange = end !== undefined && end !== start && start.length <= 10;
   const timing =
     readTiming(start, end, context.timeZone, isRange) ?? readDateText(inlineText(start), context);
@@ -84,6 +93,7 @@ export const schemaOrg: Reader = {
       const key = `${entry.title} ${entry.timing?.startsAt.getTime()}`;
       if (!distinct.has(key)) distinct.set(key, entry);
     }
-    return findingsOf([...distinct.values()], page.url);
+    const hasMore = page.text.includes('"has_next_future_page":true') || undefined;
+    return { ...findingsOf([...distinct.values()], page.url), hasMore };
   },
 };
