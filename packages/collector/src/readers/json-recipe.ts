@@ -1,9 +1,10 @@
-import { readDateList } from '../dates/date-text';
+import { readDateList, type Timing } from '../dates/date-text';
 import { type Entry, findingsOf } from './entry';
 import { inlineText } from './html-text';
 import { isObject, textAt, textsAt, valuesAt } from './json-path';
 import { readTiming } from './machine-time';
 import type { Page, Reader } from './page';
+import type { ReadContext } from './reader';
 
 const TEXTS = [
   'title',
@@ -42,6 +43,8 @@ export interface JsonRecipe extends Partial<Record<Field, string>> {
   start?: string[];
   /** Dates as people write them, used where there is no `start`. */
   when?: string[];
+  /** The timing of all of an item's repeats, given that of the first. */
+  repeat?(first: Timing, item: unknown, context: ReadContext): Timing | null;
   address?: string[];
   /** A path from the data that says that the list goes on, where no address leads there. */
   hasMore?: string;
@@ -103,10 +106,11 @@ export const jsonReader = (recipe: JsonRecipe): Reader => ({
       : [];
     const entries = items.map((item, index) => {
       const entry = entryOf(item, recipe, context.timeZone);
+      const timing = entry.timing ?? written[index] ?? null;
       return {
         ...entry,
         url: recipe.link?.(item, data) ?? entry.url,
-        timing: entry.timing ?? written[index] ?? null,
+        timing: timing && recipe.repeat ? recipe.repeat(timing, item, context) : timing,
       };
     });
     const { next } = recipe;

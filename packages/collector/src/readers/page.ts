@@ -5,7 +5,8 @@ import { type ReadContext, type Reading, type SourceResponse, UnreadableError } 
 /** Cut-off JSON, or XML that is not XHTML: read as a page, either would yield nonsense. */
 const OTHER_FORMAT = /^\s*(?:\[\s*)?\{\s*"|^<\?xml(?![^]{0,2000}<html)/i;
 const MAX_NESTING = 3000;
-const NESTING_TAG = /<(\/?)(?:div|section|article|ul|ol|table|blockquote|span)[\s>]/gi;
+const NESTING_TAG =
+  /<(\/?)(?:div|section|article|main|aside|nav|ul|ol|table|blockquote|span|font|strong|em|a|b|i)[\s>]/gi;
 
 /** Parsing takes time in the square of the depth, so the depth is estimated first. */
 function throwIfTooDeep(html: string): void {

@@ -87,6 +87,24 @@ describe('platforms', () => {
     expect(showingsIn(body)).toEqual([SEVEN]);
   });
 
+  it('repeats an Elfsight event until its last date, but for its exceptions', () => {
+    const once = {
+      name: 'Jam',
+      start: { date: '2027-03-06', time: '19:00' },
+      repeatFrequency: 'daily',
+      repeatPeriod: 'noRepeat',
+    };
+    const weekly = {
+      ...once,
+      repeatPeriod: 'weeklyOn',
+      repeatEnds: 'onDate',
+      repeatEndsDate: { date: '2027-03-20' },
+      exceptions: [{ originalDate: Date.parse('2027-03-14T00:00Z') }],
+    };
+    const answer = { data: { widgets: { a: { data: { settings: { events: [once, weekly] } } } } } };
+    expect(showingsIn(answer)).toEqual(['2027-03-06 19:00', '2027-03-06 19:00', SEVEN]);
+  });
+
   it('reads a feed in the encoding that it declares', () => {
     const feed =
       '<?xml version="1.0" encoding="ISO-8859-1"?><rss><item><title>Café</title><ev:startdate>2027-03-20</ev:startdate></item></rss>';
@@ -98,6 +116,7 @@ describe('platforms', () => {
     ['cut-off JSON', '{"events":[{"description":"<h3>Quartet</h3><p>March 20, 2027</p>'],
     ['unknown XML', '<?xml version="1.0"?><list><id>a1</id><made>March 20, 2027</made></list>'],
     ['deep HTML', '<div>'.repeat(100_000)],
+    ['deep XML', `<rss><item><title>${'<x>'.repeat(15_000)}</rss>`],
     ['deep JSON', '['.repeat(100_000) + ']'.repeat(100_000)],
   ])('refuses %s', (_, body) => {
     expect(() => read(body)).toThrow(UnreadableError);

@@ -75,25 +75,35 @@ function withPlainPage(marked: Reading, page: Page, context: ReadContext): Readi
   return { ...plain, reader: PLAIN, listings: [...marked.listings, ...others] };
 }
 
-/** Reads with the named reader if it fits, else with the first that does, else as a plain page. */
-export function readResponse(
-  response: SourceResponse,
-  context: ReadContext,
-  readerId?: string | null,
-): Reading {
-  const page = new Page(response);
+function readPage(page: Page, context: ReadContext, readerId?: string | null): Reading {
   const known = readKnown(page, context, readerId);
   if (known?.listings.length)
     return known.reader === MARKUP ? withPlainPage(known, page, context) : known;
   if (known && (!page.isHtml || FEEDS.includes(known.reader))) return known;
   if (Array.isArray(page.json) && !page.json.length)
     return { reader: readerId ?? PLAIN, listings: [], problems: [] };
-  if (!page.isHtml) throw new UnreadableError(`No reader knows the format of ${response.url}.`);
+  if (!page.text.trim()) throw new UnreadableError(`The answer from ${page.url} is empty.`);
+  if (!page.isHtml) throw new UnreadableError(`No reader knows the format of ${page.url}.`);
   throwIfRefused(page);
   if (isNotFound(page))
     return { reader: PLAIN, listings: [], problems: ['The page was not found.'] };
   const plain = readPlainPage(page.$, page.url, context);
   return known && !plain.listings.length ? known : { reader: PLAIN, ...plain };
+}
+
+/** Reads with the named reader if it fits, else with the first that does, else as a plain page. */
+export function readResponse(
+  response: SourceResponse,
+  context: ReadContext,
+  readerId?: string | null,
+): Reading {
+  try {
+    return readPage(new Page(response), context, readerId);
+  } catch (error) {
+    if (error instanceof RangeError && error.message.includes('call stack'))
+      throw new UnreadableError('The response is nested too deeply.');
+    throw error;
+  }
 }
 
 /** What an event's own page adds to its listing: from a recipe, schema.org markup or meta tags. */

@@ -3,8 +3,8 @@ import type { Timing } from '../../dates/date-text';
 import { durationMsOf, readStamp, timingBetween } from '../machine-time';
 import type { CalendarClock, CalendarTime } from './clock';
 import { allOf, type Component, textOf } from './components';
+import { MAX_OCCURRENCES } from './rule';
 
-const MAX_OCCURRENCES = 2000;
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 function startsByRule(rule: string, start: CalendarTime, clock: CalendarClock): number[] {
@@ -48,7 +48,7 @@ function startsOf(
   );
   for (const { at } of exceptions) starts.delete(+at);
   const kept = [...starts]
-    .filter((ms) => !days.has(dateAt(ms, clock.timeZone)))
+    .filter((ms) => !days.size || !days.has(dateAt(ms, clock.timeZone)))
     .sort((a, b) => a - b);
   const pastCount = kept.filter((ms) => ms < +clock.now).length;
   const skipped = Math.max(0, Math.min(pastCount, kept.length - MAX_OCCURRENCES));
