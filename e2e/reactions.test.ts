@@ -117,6 +117,9 @@ describeInBrowser('reactions and taste', () => {
 
     await button(page, 'Update my picks').click();
     await eventually(async () => (await today())[1]).toBe('Top picks');
+
+    await reaction(page, 'Dislike', 'Trio One').click();
+    await eventually(() => cards(page, 'Trio One').innerText()).toContain('You disliked this');
   });
 
   test('Undo puts back the reaction that was replaced', async () => {

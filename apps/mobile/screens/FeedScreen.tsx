@@ -51,9 +51,10 @@ export function FeedScreen() {
   const filterText = describeFilter(view.filter, []);
   useEffect(() => list.current?.jumpTo(null), [filterText]);
 
+  // A list in a hidden tab reports no rows, and is late to report them on return.
   const noteVisible = useCallback(
     (dates: CalendarDate[]) =>
-      setVisibleDates((last) => (shallowEqual(last, dates) ? last : dates)),
+      setVisibleDates((last) => (dates.length === 0 || shallowEqual(last, dates) ? last : dates)),
     [],
   );
   const toggleRunning = useCallback(
@@ -141,12 +142,13 @@ export function FeedScreen() {
 }
 
 const styles = StyleSheet.create({
+  // At the left, clear of the reaction that brought it up.
   floating: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
     bottom: space.md,
-    alignItems: 'center',
+    alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
   pill: { minHeight: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, boxShadow: shadow.floating },

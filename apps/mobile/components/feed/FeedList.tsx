@@ -92,7 +92,7 @@ export function FeedList({
       initialNumToRender={7}
       maxToRenderPerBatch={6}
       updateCellsBatchingPeriod={16}
-      windowSize={9}
+      windowSize={7}
       // Clipping and sticky headers do not get along on Android.
       removeClippedSubviews={false}
       maintainVisibleContentPosition={KEEP_PLACE}

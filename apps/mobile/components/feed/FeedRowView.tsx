@@ -1,9 +1,11 @@
 import { formatWhen } from '@arts-events/domain/display';
+import type { Ranking } from '@arts-events/domain/ranking/ranker';
 import { reasonFor } from '@arts-events/domain/ranking/reasons';
 import { BAND_LABELS } from '@arts-events/domain/ranking/score';
-import type { CalendarDate } from '@arts-events/domain/records';
+import type { CalendarDate, EventSummary } from '@arts-events/domain/records';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { selectReactionsByEvent } from '../../store/account';
 import { selectVenueNameOf } from '../../store/catalog';
 import { useAppSelector } from '../../store/hooks';
 import { space, typography } from '../../theme/scales';
@@ -42,15 +44,26 @@ export function rowHeight(row: FeedRow, fontScale: number): number {
   }
 }
 
-function FeedCard({ row, height }: { row: EventRow; height: number }) {
+/** A day that is held still keeps its Top picks, but must not go on crediting a reaction that is gone. */
+function useReason(ranking: Ranking | null, event: EventSummary): string | null {
   const venueNameOf = useAppSelector(selectVenueNameOf);
+  const kind = useAppSelector(
+    (state) => ranking && selectReactionsByEvent(state).get(event.id)?.kind,
+  );
+  if (!ranking) return null;
+  if (kind === 'dislike') return 'You disliked this';
+  if (!kind && ranking.reactionTo(event)) return 'Like removed';
+  return reasonFor(ranking, event, venueNameOf) ?? 'Matches your taste';
+}
+
+function FeedCard({ row, height }: { row: EventRow; height: number }) {
   const {
     entry: { event, times },
     topRanking,
     isLarge,
     isClosingSoon,
   } = row;
-  const reason = topRanking && (reasonFor(topRanking, event, venueNameOf) ?? 'Matches your taste');
+  const reason = useReason(topRanking, event);
   return (
     <EventCard
       event={event}
