@@ -2,7 +2,7 @@ import { TAGS } from '@arts-events/domain/vocabulary/tags';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { classify } from './classify';
-import { KNOWN_PERFORMERS } from './known-performers';
+import { KNOWN_ACTS } from './known-performers';
 
 const club = { name: 'The Annex', kind: 'music' } as const;
 const museum = { name: 'City Museum', kind: 'museum' } as const;
@@ -16,6 +16,13 @@ it.each([
   ['Exhibition Tour: Rivers', museum, 'other'],
   ['Marla Quill - The Garden Tour', club, 'concert'],
   ['Kelo, Vash, Wellness Session', club, 'concert'],
+  ['Marla Quill, Wanda Sykes', club, 'concert'],
+  ['Wanda Sykes', museum, 'exhibition'],
+  ['Chicago', { name: 'Playhouse', kind: 'theater' } as const, 'theater'],
+  ['Rooftop Day Party', club, 'other'],
+  ['Rivers Edit-a-thon', museum, 'other'],
+  ['Curator Chat', museum, 'talk'],
+  ['Printing Nights', museum, 'other'],
   ['Private Event', club, 'not-arts'],
   ['Morning Yoga', museum, 'not-arts'],
 ])('sorts %j', (title, venue, category) => {
@@ -36,6 +43,21 @@ it("tells a museum's program from its exhibition by its length", () => {
   expect([until('2027-05-01T21:00Z'), until('2027-03-01T16:00Z')]).toEqual(['exhibition', 'other']);
 });
 
+it.each([
+  ['Take part in making prints from the collection.', 'other'],
+  ['This exhibition features river maps. Registration is not needed.', 'exhibition'],
+])("tells a museum's program from its exhibition by %j", (description, category) => {
+  expect(classify({ title: 'Rivers', description }, museum).category).toBe(category);
+});
+
+it.each([
+  ['Quilts of the valley. Photography by Marla Quill.', ['textiles']],
+  ['Quilts inspired by ancient masters.', ['textiles']],
+  ['Quilts and pottery, by a maker whose father taught philosophy.', ['textiles', 'ceramics']],
+])('takes no tag from a credit or an aside in %j', (description, tags) => {
+  expect(classify({ title: 'Rivers', description }, museum).tags).toEqual(tags);
+});
+
 it('keeps only what is recognizably arts from a general calendar', () => {
   const categories = ['Lego Lab', 'Poetry Reading'].map(
     (title) => classify({ title }, museum, { isMixed: true }).category,
@@ -45,6 +67,9 @@ it('keeps only what is recognizably arts from a general calendar', () => {
 
 it.each([
   [{ title: 'Swan Lake Ballet', description: 'In the Opera House.' }, ['ballet']],
+  [{ title: 'Molly Tuttle & Marla Quill' }, ['bluegrass']],
+  [{ title: 'Heart & Hammer' }, []],
+  [{ title: 'Inks: A Tribute to Johnny Cash' }, ['tribute', 'country']],
   [{ title: 'Glass House - Soul Country Tour' }, []],
   [
     { title: 'Marla Quill', description: 'She mixes folk, soul and blues.' },
@@ -82,8 +107,9 @@ it.each([
   expect(classify({ title: 'Free Spirits', ...fields }, club).isFree).toBe(isFree);
 });
 
-it('files known performers under real tags', () => {
-  expect(Object.keys(KNOWN_PERFORMERS).filter((tag) => !TAGS.has(tag))).toEqual([]);
+it('files each known performer once, under a real tag', () => {
+  expect(KNOWN_ACTS.filter(({ tag }) => !TAGS.has(tag))).toEqual([]);
+  expect(new Set(KNOWN_ACTS.map(({ name }) => name)).size).toBe(KNOWN_ACTS.length);
 });
 
 it('gives a few known tags for any input', () => {

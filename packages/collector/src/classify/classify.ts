@@ -1,14 +1,13 @@
 import type { Category, VenueKind } from '@arts-events/domain/records';
 import { foldText } from '@arts-events/domain/text';
-import { TAGS } from '@arts-events/domain/vocabulary/tags';
 import type { Listing } from '../listing';
 import { chooseCategory, statedCategory } from './category';
 import { filmYearOf, tagsOfFilmYear } from './film-year';
 import { isFree } from './free';
-import { knownTagsOf } from './known-performers';
-import { lineUpOf, speakersOf } from './line-up';
+import { knownCategoryOf, knownTagsOf } from './known-performers';
+import { honoreesOf, lineUpOf, speakersOf } from './line-up';
 import type { ListingText } from './listing-text';
-import { mentionsIn } from './mentions';
+import { mentionsIn, withoutCredits } from './mentions';
 import { isNoEvent, isOtherBusiness } from './not-arts';
 import { attendanceOf, type Timing } from './sitting';
 import { chooseTags } from './tags';
@@ -58,12 +57,12 @@ function gatherClues(listing: Classifiable, text: ListingText, venue: Classifyin
   return {
     lineUp,
     billed,
-    knownTags: knownTagsOf([...lineUp, ...billed]),
+    honorees: honoreesOf(text.title),
     filmYear: filmYearOf(text.title),
     attendance: attendanceOf(listing, text.title, text.description),
     mentions: {
       title: mentionsIn(text.title, venue?.name),
-      description: mentionsIn(text.description, venue?.name),
+      description: mentionsIn(withoutCredits(text.description), venue?.name),
       genres: mentionsIn(text.genres),
     },
   };
@@ -79,15 +78,16 @@ function categoryOf(
 ): Category | 'not-arts' {
   const title = foldText(text.title);
   if (isNoEvent(title)) return 'not-arts';
-  const headlinersCategory = TAGS.get(clues.knownTags[0] ?? '')?.field.category;
+  const venueKind = venue?.kind ?? null;
+  const headliner = clues.lineUp[0] ?? clues.billed[0] ?? '';
   const { category, support } = chooseCategory({
     title,
     description: foldText(text.description),
     genres: text.genres.split(',').map(foldText),
     titleMentions: clues.mentions.title,
     genreMentions: clues.mentions.genres,
-    inferred: clues.filmYear ? 'film' : (headlinersCategory ?? null),
-    venueKind: venue?.kind ?? null,
+    inferred: clues.filmYear ? 'film' : knownCategoryOf(headliner, venueKind),
+    venueKind,
     attendance: clues.attendance,
     isTitledLikeTalk:
       clues.attendance === 'sitting' &&
@@ -97,7 +97,7 @@ function categoryOf(
   if (isMixed && !isRecognized) return 'not-arts';
   const isNamedWork =
     ['film', 'theater', 'exhibition'].includes(category) &&
-    (isRecognized || venue?.kind === 'cinema' || venue?.kind === 'theater');
+    (isRecognized || venueKind === 'cinema' || venueKind === 'theater');
   const isBill = category === 'concert' && text.title.split(',').length >= MIN_ACTS_ON_A_BILL;
   return !isNamedWork &&
     !isBill &&
@@ -108,7 +108,7 @@ function categoryOf(
 
 function inferredTags(category: Category, clues: Clues, startsAt: Date | undefined): string[] {
   if (category === 'film') return tagsOfFilmYear(clues.filmYear, startsAt?.getUTCFullYear());
-  return isBilledByName(category) ? clues.knownTags : [];
+  return knownTagsOf([...clues.lineUp, ...clues.billed, ...clues.honorees], category);
 }
 
 function performersOf(category: Category, { lineUp, billed }: Clues, title: string): string[] {

@@ -57,6 +57,11 @@ export function lineUpOf(title: string): string[] {
   ];
 }
 
+const HONOREE = /\b(?:tribute to|salute to|music of|songs of) ([^:(,|–—]+)/i;
+
+/** Whose music a tribute plays. They are not on the bill, but their genre is. */
+export const honoreesOf = (title: string): string[] => HONOREE.exec(title)?.slice(1) ?? [];
+
 const PERSON = String.raw`\p{Lu}[\p{L}'’.-]+(?: \p{Lu}[\p{L}'’.-]*){1,2}`;
 const SPEAKER = new RegExp(
   String.raw`(?:\b(?:with|featuring)|^(?:Author|Artist|Book) Talk:) (${PERSON})(?:,? (?:and|&) (${PERSON}))?(?=$|[,:(]| [-–—(])`,

@@ -9,6 +9,12 @@ const CONTEXTS = new Map(FIELDS.map((field) => [field, new Set(itemsOf(field.con
 const MAX_LIST_GAP = 2;
 const LIST_JOINTS = new Set([',', '/', 'and', 'or', 'to', '+', '|']);
 
+/** Who made the picture beside the text, and who paid, say nothing of the event. */
+const CREDIT =
+  /(?:\b(?:photo(?:graph)?(?:y|s)?|images?)(?: (?:credits?|courtesy)\b|:)|\bphoto(?:graphy|s)? by\b|©|\b(?:sponsored|funded|made possible)(?: in part)? (?:by|through|with)\b|\bsupport (?:for .{1,60} )?(?:is |was )?provided by\b)[^.\n]*/gi;
+
+export const withoutCredits = (description: string): string => description.replace(CREDIT, '');
+
 type Match = PhraseMatch<Sense>;
 
 const kinOf = (field: Field) => field.category ?? field;

@@ -15,6 +15,8 @@ export interface TagEvidence {
 const MAX_TAGS = 8;
 /** A biography names many styles in passing, and the first few are the ones that it is about. */
 const MAX_TAGS_FROM_DESCRIPTION = 5;
+/** After these, a subject or a nationality that is named once is only background. */
+const MAX_OPENING_TAGS = 2;
 /** Here a title describes the event. Elsewhere it is a name, in which "Blues" or "Women" proves nothing. */
 const PLAINLY_TITLED: readonly Category[] = ['talk', 'other', 'exhibition'];
 
@@ -36,7 +38,12 @@ function fromDescription(mentions: Mention[], category: Category): string[] {
     mentions.filter(({ tag, isSure }) => isSure && tag.field.inDescriptionsOf.includes(category)),
   );
   const count = (id: string) => ids.filter((other) => other === id).length;
-  return [...new Set(ids)].sort((a, b) => count(b) - count(a)).slice(0, MAX_TAGS_FROM_DESCRIPTION);
+  const isInPassing = (id: string, at: number) =>
+    at >= MAX_OPENING_TAGS && count(id) === 1 && TAGS.get(id)?.field.category !== category;
+  return [...new Set(ids)]
+    .filter((id, at) => !isInPassing(id, at))
+    .sort((a, b) => count(b) - count(a))
+    .slice(0, MAX_TAGS_FROM_DESCRIPTION);
 }
 
 function fromGenres(mentions: Mention[], category: Category): string[] {

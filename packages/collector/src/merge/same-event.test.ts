@@ -16,6 +16,7 @@ it.each([
   ['Nightjar Presents: Kelo', 'KELO - Long Way Tour', true],
   ['Salt &amp; Ink', 'SOLD OUT: Salt and Ink', true],
   ['Marla Quill (Early Show)', 'Marla Quill (Late Show)', false],
+  ['Marla Quill & Otter Pond Revue', 'Marla Quill and the Inline Inks', true],
   ['Kelo Jazz Trio', 'Vash Jazz Trio', false],
   ['Garden Sounds: Kelo', 'Garden Sounds: Vash', false],
 ])('compares %j with %j', (a, b, isSame) => {

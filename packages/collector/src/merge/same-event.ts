@@ -39,6 +39,8 @@ interface TitleParts {
   /** The words closed up, since sources differ on spaces: "Cave Town", "Cavetown". */
   letters: string;
   acts: string[];
+  /** The two-word name before the headliner's "and". */
+  leader: string | undefined;
   /** "Early", "late", "part 2": a title's own way to tell itself from a sibling. */
   marks: string;
   /** What comes before a colon and after it, as a series puts its name before each program. */
@@ -65,14 +67,14 @@ function partsOf(published: string): TitleParts {
     (word, at) => at === 0 || !/^20\d\d$/.test(word),
   );
   const [series = '', program = ''] = title.split(/: | [-–—|] /, 2).map(foldText);
+  const lineUp = lineUpOf(title).map(foldText);
   const parts = {
     series,
     program: program.includes('tour') ? [] : wordsOf(program),
     words: [...new Set(words)],
     letters: words.join(''),
-    acts: lineUpOf(title)
-      .map((name) => wordsOf(foldText(name)).join(''))
-      .filter(Boolean),
+    acts: lineUp.map((name) => wordsOf(name).join('')).filter(Boolean),
+    leader: /^(?!the )\S+ \S+(?= and )/.exec(lineUp[0] ?? '')?.[0],
     marks:
       foldText(title)
         .match(
@@ -101,10 +103,13 @@ function overlap(a: TitleParts, b: TitleParts): number {
 /** Is one's headliner on the other's bill? A long name may run on into an album's or a tour's. */
 function leads({ acts: [headliner] }: TitleParts, other: TitleParts): boolean {
   if (headliner === undefined) return false;
-  return other.acts.some((act) =>
-    headliner.length >= MIN_TELLING_NAME_LENGTH ? act.startsWith(headliner) : act === headliner,
-  );
+  if (headliner.length < MIN_TELLING_NAME_LENGTH) return other.acts.includes(headliner);
+  return other.acts.some((act) => act.startsWith(headliner));
 }
+
+/** Two bands behind one leader: "Marla Quill & The Inks", "Marla Quill and Her Quartet". */
+const shareLeader = (a: TitleParts, b: TitleParts) =>
+  a.leader !== undefined && a.leader === b.leader;
 
 function areProgramsOfOneSeries(a: TitleParts, b: TitleParts): boolean {
   if (a.series !== b.series || a.program.length === 0 || b.program.length === 0) return false;
@@ -117,7 +122,7 @@ export function titleSimilarity(first: string, second: string): number {
   if (a.marks && b.marks && a.marks !== b.marks) return 0;
   if (a.letters === b.letters) return a.letters || first === second ? 1 : 0;
   if (areProgramsOfOneSeries(a, b)) return 0;
-  return Math.max(overlap(a, b), leads(a, b) || leads(b, a) ? 0.8 : 0);
+  return Math.max(overlap(a, b), leads(a, b) || leads(b, a) || shareLeader(a, b) ? 0.8 : 0);
 }
 
 const minutesOf = (time: ClockTime) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));

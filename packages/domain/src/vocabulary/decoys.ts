@@ -10,6 +10,7 @@ export const DECOYS = `opera house, soap opera, night at the opera, blues alley,
   museum of african american history, spy museum, holocaust memorial museum, museum of women,
   shakespeare library, shakespeare theatre company, mosaic theater, dc improv, harry potter, beatrix potter,
   drawing on, drawing from, drawing upon, drawing inspiration, weaving together, photo id, photo credit, photo by, photograph by,
+  political landscape, cultural landscape, musical landscape, modern prints, paint a picture, paints a picture, the canvas of,
   in history, play with, play music, on tour, tour de force, national tour, world tour, opening act, opening for, opening night,
   world class, first class, class of, book now, book your, book tickets, conference room, lecture hall, recital hall,
   friends and family, family and friends, family band, family drama, pride and prejudice, doc watson`;

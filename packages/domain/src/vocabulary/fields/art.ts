@@ -126,8 +126,8 @@ export const ART: Field = {
     },
     'medieval-art': { names: 'medieval, byzantine' },
     'ancient-art': {
-      names: 'antiquities, ancient egypt, ancient greece, ancient rome, pre columbian',
-      loose: 'ancient',
+      names:
+        'antiquities, ancient egypt, ancient greece, ancient rome, ancient egyptian, ancient greek, ancient roman, pre columbian',
     },
     'american-art': {
       label: 'American art',

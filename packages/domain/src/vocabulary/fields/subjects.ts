@@ -44,8 +44,8 @@ export const SUBJECTS: Field = {
     },
     espionage: { names: 'spy, spycraft', cues: 'cia, kgb' },
     politics: {
-      names:
-        'political, election, democracy, public policy, current events, current affairs, foreign policy',
+      names: 'election, democracy, public policy, current events, current affairs, foreign policy',
+      loose: 'political',
       cues: 'senator',
     },
     law: { loose: 'law', names: 'supreme court, constitutional' },
