@@ -1,3 +1,4 @@
+import { restateComparison } from './comparisons';
 import type { Piece, Topic } from './pieces';
 
 export type Stance = 'for' | 'against' | 'neutral';
@@ -104,11 +105,15 @@ function cutAfterSubjects(pieces: readonly Piece[], firstWord: number): number {
   return joint > 0 ? joint : nextTopic;
 }
 
+/** The "so" of "I have no car so nearby jazz", unlike that of "opera is so dull". */
+const drawsConclusion = (piece: Piece, before: Piece | undefined) =>
+  piece.role === 'filler' && piece.text === 'so' && before?.role === 'word';
+
 export function splitIntoClauses(pieces: readonly Piece[]): Clause[] {
   let current: Clause = { opener: 'stop', pieces: [] };
   const clauses = [current];
-  for (const piece of pieces) {
-    const opener = OPENERS[piece.role];
+  for (const [at, piece] of pieces.entries()) {
+    const opener = drawsConclusion(piece, pieces[at - 1]) ? 'stop' : OPENERS[piece.role];
     if (!opener) {
       current.pieces.push(piece);
     } else if (current.pieces.length > 0) {
@@ -119,5 +124,9 @@ export function splitIntoClauses(pieces: readonly Piece[]): Clause[] {
       current.opener = opener;
     }
   }
-  return clauses.flatMap(splitRunOn);
+  return clauses
+    .flatMap((clause) =>
+      restateComparison(clause.pieces).map((part) => ({ ...clause, pieces: part })),
+    )
+    .flatMap(splitRunOn);
 }

@@ -66,14 +66,16 @@ function spellSigns(text: string): string {
       '$1 kids',
     )
     .replace(/\bw\/o\b/gi, 'without')
+    .replace(/\bas (?!well|long|far|soon)\p{L}+ as\b/giu, 'as much as')
     .replace(/\s>+\s/g, ' over ');
 }
 
-/** "Modern and contemporary art" is modern art and contemporary art. */
+/** "Modern and contemporary art" is modern art and contemporary art, but "pop and punk rock" is not pop rock. */
 function shareHeads(tokens: readonly string[]): string[] {
   return tokens.flatMap((token, at) => {
     const head = tokens[at + 3];
     if (!head || !['and', 'or', '/'].includes(tokens[at + 1] ?? '')) return [token];
+    if (PHRASES.longestAt([token], 0)?.value.role === 'topic') return [token];
     const shared = PHRASES.longestAt([token, head], 0);
     return shared?.end === 2 && shared.value.role === 'topic' ? [token, head] : [token];
   });
