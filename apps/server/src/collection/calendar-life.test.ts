@@ -214,3 +214,44 @@ it('reads a source afresh after a run with the clock set ahead', async () => {
   await town.collectOn(0, { isScheduled: true });
   expect((await town.events()).map(({ title }) => title)).toEqual(['Alder', 'Oak']);
 });
+
+describe('a list whose second page never answers', () => {
+  const firstPage = (shows) => ({
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({
+      next_rest_url: '/page-2',
+      events: shows.map(({ title, on }) => ({
+        id: title,
+        title,
+        all_day: false,
+        start_date: `${day(on)} 20:00:00`,
+      })),
+    }),
+  });
+
+  async function playChange(before, after) {
+    const town = await startTown();
+    for (const [number, shows] of [before, after, after].entries()) {
+      town.sites.club.pages[FEED] = firstPage(shows);
+      await town.collectOn(number);
+    }
+    expect((await town.health()).flags).toEqual(['partial']);
+    return town;
+  }
+
+  it('still announces a new show, and removes one withdrawn from the dates that it covers', async () => {
+    const shows = season(7, 20);
+    const town = await playChange(shows, [show('Pine', 19), shows[0], ...shows.slice(2, -1)]);
+    expect((await town.event('Pine')).announcedAt).not.toBeNull();
+    expect([(await town.event('Birch')).status, (await town.event('Ginkgo')).status]).toEqual([
+      'removed',
+      'active',
+    ]);
+  });
+
+  it('removes nothing if it is not in date order, since the show may be on the next page', async () => {
+    const [first, second, third, ...rest] = season(8, 20);
+    const town = await playChange([third, first, second, ...rest], [third, first, ...rest]);
+    expect((await town.event(second.title)).status).toBe('active');
+  });
+});

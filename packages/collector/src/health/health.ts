@@ -57,9 +57,12 @@ export function flagsOf(
   return flags;
 }
 
-/** Did the check see all that the source had? If not, what the next one adds may be old news. */
-export const wasSound = ({ flags }: Health): boolean =>
-  flags.every((flag) => flag === 'small-hours');
+/**
+ * Did the check see all that the next one does? If not, what the next adds may be old news. A list
+ * that is always cut at the same page is as sound as it will ever be.
+ */
+export const wasSound = ({ flags }: Health, isCutAlike: boolean): boolean =>
+  flags.every((flag) => flag === 'small-hours' || (flag === 'partial' && isCutAlike));
 
 type Success = Pick<Health, 'flags' | 'listingCount' | 'problems'> & { retryAt: Date | null };
 

@@ -28,10 +28,15 @@ interface Sizes {
   earlierCount: number;
 }
 
-/** A feed that is cut off loses its far end: the latest dates, or the nearest if it runs backward. */
-function coverageOf(listings: Listing[]): (listing: Listing) => boolean {
+/**
+ * A feed that is cut off loses its far end: the latest dates, or the nearest if it runs backward.
+ * Pages that were not read may hold any date, unless the list runs in date order.
+ */
+function coverageOf({ listings, isComplete }: Answer): (listing: Listing) => boolean {
   const starts = listings.map(({ startsAt }) => +startsAt);
   const sorted = starts.toSorted((a, b) => a - b);
+  const isInOrder = starts.length >= PATTERN_SIZE && isDeepStrictEqual(starts, sorted);
+  if (!isComplete && !isInOrder) return () => false;
   const [first = Infinity, last = -Infinity] = [sorted[0], sorted.at(-1)];
   const runsBackward = first < last && isDeepStrictEqual(starts, sorted.toReversed());
   return ({ startsAt }) => +startsAt < last && (!runsBackward || +startsAt > first);
@@ -60,11 +65,12 @@ export function hasDropped(present: TrackedListing[], absent: TrackedListing[], 
   const isExpected = (one: TrackedListing) =>
     !one.isGone && !endsBefore(one.listing, addDays(answer.today, 1));
   const isAlive = answer.listings.some((listing) => !endsBefore(listing, answer.today));
-  const missing = absent.filter(
-    (one) => isExpected(one) && !(isAlive && isLongAbsent(one, answer)),
-  );
+  const isCovered = coverageOf(answer);
+  const missing = absent
+    .filter((one) => answer.isComplete || isCovered(one.listing))
+    .filter((one) => isExpected(one) && !(isAlive && isLongAbsent(one, answer)));
   const expectedCount = missing.length + present.filter(isExpected).length;
-  return answer.isComplete && isSharpDrop(missing.length, expectedCount);
+  return isSharpDrop(missing.length, expectedCount);
 }
 
 function miss(tracked: TrackedListing, day: CalendarDate): TrackedListing {
@@ -78,11 +84,11 @@ export function markAbsent(
   answer: Answer,
   { isDrop, ...sizes }: Sizes & { isDrop: boolean },
 ): TrackedListing[] {
-  if (!answer.isComplete) return absent;
-  const isCovered = coverageOf(answer.listings);
+  const isCovered = coverageOf(answer);
   const absence = { since: answer.answeredOn, earlierCount: sizes.earlierCount };
   return absent.map((before) => {
     if (before.isGone || endsBefore(before.listing, answer.today)) return before;
+    if (!answer.isComplete && !isCovered(before.listing)) return before;
     const one = before.absence ? before : { ...before, absence };
     const isMissed = !isDrop && (isCovered(one.listing) || isOverdue(one, answer, sizes));
     return isMissed ? miss(one, answer.answeredOn) : one;

@@ -68,6 +68,7 @@ async function absorb(
   const today = dateAt(clock());
   const lastRead = { url: feed.url, reader: pages[0]?.memory.reader ?? null };
   const isSameFeed = state?.lastRead?.url === feed.url && state.lastRead.reader === lastRead.reader;
+  const isCutAlike = cutShort !== null && pages.length === state?.pages.length;
   const { tracked, found, hasDropped } = track(previous, {
     listings: pages.flatMap((page) => page.listings),
     today,
@@ -75,7 +76,7 @@ async function absorb(
     isComplete: cutShort === null,
     isSameFeed,
     earlierCount: state?.pages.flatMap((page) => page.listingIds).length ?? 0,
-    newsAt: isSameFeed && wasSound(state.health) ? instantOf(clock()) : null,
+    newsAt: isSameFeed && wasSound(state.health, isCutAlike) ? instantOf(clock()) : null,
   });
 
   const upcoming = [...found.values()].filter(({ listing }) => !endsBefore(listing, today));
