@@ -40,10 +40,6 @@ export class FeatureIndex {
 
   constructor(private readonly stats: RankingStats) {}
 
-  get featureCount(): number {
-    return this.features.size;
-  }
-
   event(event: Rankable): IndexedEvent {
     let indexed = this.events.get(event);
     if (!indexed) {

@@ -72,14 +72,9 @@ export function learn({ stated, reactions }: Taste, index: FeatureIndex): Learni
   const lessons = reactions
     .filter(({ kind }) => kind !== 'hide')
     .map(({ kind, event }) => ({ isLike: kind === 'like', event: index.event(event) }));
-  const statements = statementsOf(stated).map(([terms, bit]) => ({
-    bit,
-    features: terms.map((term) => index.feature(term)),
-  }));
-  const opinions = new Opinions(index.featureCount);
-
-  for (const { features, bit } of statements) {
-    for (const feature of features) opinions.of(feature).stated |= bit;
+  const opinions = new Opinions();
+  for (const [terms, bit] of statementsOf(stated)) {
+    for (const term of terms) opinions.of(index.feature(term)).stated |= bit;
   }
   lessons.forEach(({ isLike, event }, position) => {
     const age = lessons.length - 1 - position;

@@ -23,20 +23,17 @@ export interface Opinion {
   isRejected: boolean;
 }
 
-/** A person's opinions by feature id. A feed asks some 20,000 times, which a Map makes slow. */
+const FILTER_BITS = 0xfff;
+
+/** A person's opinions by feature id. */
 export class Opinions {
   readonly all: Opinion[] = [];
-  /** For each feature, its place in `all` plus one, or 0. */
-  private readonly places: Uint32Array;
-
-  /** @param featureCount Only features with a lower id can be given an opinion. */
-  constructor(featureCount: number) {
-    this.places = new Uint32Array(featureCount);
-  }
+  private readonly byId = new Map<number, Opinion>();
+  /** A feed asks some 20,000 times, mostly in vain. An id's low bits rule out most of those cheaply. */
+  private readonly mayHold = new Uint8Array(FILTER_BITS + 1);
 
   find(featureId: number): Opinion | undefined {
-    const place = featureId < this.places.length ? this.places[featureId] : 0;
-    return place ? this.all[place - 1] : undefined;
+    return this.mayHold[featureId & FILTER_BITS] ? this.byId.get(featureId) : undefined;
   }
 
   of(feature: Feature): Opinion {
@@ -54,7 +51,9 @@ export class Opinions {
         isStreak: false,
         isRejected: false,
       };
-      this.places[feature.id] = this.all.push(opinion);
+      this.all.push(opinion);
+      this.byId.set(feature.id, opinion);
+      this.mayHold[feature.id & FILTER_BITS] = 1;
     }
     return opinion;
   }
