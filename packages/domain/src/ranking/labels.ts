@@ -13,7 +13,7 @@ const CATEGORY_NOUNS: Record<Category, [one: string, many: string]> = {
   comedy: ['comedy show', 'comedy shows'],
   film: ['film', 'films'],
   talk: ['talk', 'talks'],
-  other: ['miscellaneous event', 'miscellaneous events'],
+  other: ['event in Other', 'events in Other'],
 };
 
 const categoryOf = (id: string): Category =>

@@ -57,7 +57,8 @@ it('says what a reaction changed', () => {
   const toast = (kind, event) =>
     describeReaction(rankSeason([{ kind, event }]), event, kind, venueNameOf);
   expect(toast('like', jazz)).toBe('More jazz moved up');
-  expect(toast('like', makeEvent())).toBe('More concerts at Corner Club moved up');
+  expect(toast('like', makeEvent())).toBe('More at Corner Club moved up');
+  expect(toast('dislike', makeEvent())).toBe('Events like this moved down');
   expect(toast('dislike', jazz)).toBe('Events like this moved down: jazz');
 });
 

@@ -1,5 +1,5 @@
 import type { ReactionKind } from '../records';
-import { categoryTerm, type Term, venueTerm } from '../terms';
+import { categoryTerm, type Term, type TermKind, venueTerm } from '../terms';
 import { featuresOf, type Rankable } from './features';
 import { categoryPlural, eventsPhrase, termLabel, type VenueNameOf } from './labels';
 import type { Opinion } from './opinions';
@@ -134,12 +134,14 @@ export function describeReaction(
 ): string {
   if (kind === 'hide') return 'Hidden on every day';
   const opinions = (kind === 'like' ? liked : disliked)(ranking.opinions(event));
-  const ofKind = (wanted: string) =>
-    opinions.find(({ feature }) => feature.kind === wanted)?.feature.term;
-  const [tag, venue] = [ofKind('tag'), ofKind('venue')];
-  const place = venue ? ` at ${termLabel(venue, venueNameOf)}` : '';
-  const subject = tag ? termLabel(tag, venueNameOf) : `${categoryPlural(event.category)}${place}`;
-  return kind === 'like' ? `More ${subject} moved up` : `Events like this moved down: ${subject}`;
+  const labelOf = (wanted: TermKind) => {
+    const opinion = opinions.find(({ feature }) => feature.kind === wanted);
+    return opinion && termLabel(opinion.feature.term, venueNameOf);
+  };
+  const [tag, venue] = [labelOf('tag'), labelOf('venue')];
+  if (kind === 'dislike')
+    return tag ? `Events like this moved down: ${tag}` : 'Events like this moved down';
+  return `More ${tag ?? (venue ? `at ${venue}` : 'like this')} moved up`;
 }
 
 export interface LearnedChip {
