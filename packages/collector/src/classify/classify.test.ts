@@ -91,6 +91,7 @@ it.each([
   ['Marla Quill - Long Way Tour, Otter Pond', ['Marla Quill', 'Otter Pond']],
   ['Nightjar Presents: Kelo b2b Vash', ['Kelo', 'Vash']],
   ['Marla Quill Presents: The Long Way Tour', ['Marla Quill']],
+  ['Evening with Marla Quill', ['Marla Quill']],
   ['An Evening with Marla Quill & The Inks (solo)', ['Marla Quill & The Inks']],
   ['Open Mic Night', []],
 ])('finds the performers of %j', (title, performers) => {

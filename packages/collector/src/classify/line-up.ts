@@ -4,7 +4,7 @@ const MAX_NAME_WORDS = 7;
 
 const PRESENTER = /^(.{2,60}?) (?:presents?|pres\.|presenta)(?:\W{1,3}|$)/i;
 const LEAD_IN =
-  /^(?:an? (?:\w+ ){0,2}(?:evening|afternoon|night) with|live (?:music|jazz)(?: with|:)|(?:early|late) show\W|in concert:|music (?:in .{1,30} )?by\W*|(?:very )?special guests?\W|and|with|plus)\s*/i;
+  /^(?:(?:an? (?:\w+ ){0,2})?(?:evening|afternoon|night) with|live (?:music|jazz)(?: with|:)|(?:early|late) show\W|in concert:|music (?:in .{1,30} )?by\W*|(?:very )?special guests?\W|and|with|plus)\s*/i;
 const ASIDE = /\([^()]*(?:\)|$)|\[[^[\]]*\]|["“][^"“”]*["”]|@.*/g;
 const PART_BREAK = /\s[-–—|]+\s?|[-–—|]+\s|:\s|[–—]/;
 const NAME_BREAK =
