@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { crc32, gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { recycleBuffer } from './buffer-pool';
@@ -16,7 +15,7 @@ export class PreparedJson {
   protected gzipped: Promise<Buffer> | undefined;
 
   constructor(protected readonly body: Buffer) {
-    this.etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
+    this.etag = `W/"${body.length.toString(36)}-${crc32(body).toString(36)}"`;
   }
 
   static of(value: unknown): PreparedJson {

@@ -23,38 +23,45 @@ export interface Opinion {
   isRejected: boolean;
 }
 
-const FILTER_BITS = 0xfff;
+interface Linked extends Opinion {
+  featureId: number;
+  next: Linked | undefined;
+}
 
-/** A person's opinions by feature id. */
+const BUCKET_BITS = 0x7ff;
+
+/** A person's opinions by feature id. A feed asks some 20,000 times, which a Map makes slow. */
 export class Opinions {
   readonly all: Opinion[] = [];
-  private readonly byId = new Map<number, Opinion>();
-  /** A feed asks some 20,000 times, mostly in vain. An id's low bits rule out most of those cheaply. */
-  private readonly mayHold = new Uint8Array(FILTER_BITS + 1);
+  private readonly buckets = new Array<Linked | undefined>(BUCKET_BITS + 1);
 
   find(featureId: number): Opinion | undefined {
-    return this.mayHold[featureId & FILTER_BITS] ? this.byId.get(featureId) : undefined;
+    let opinion = this.buckets[featureId & BUCKET_BITS];
+    while (opinion && opinion.featureId !== featureId) opinion = opinion.next;
+    return opinion;
   }
 
   of(feature: Feature): Opinion {
-    let opinion = this.find(feature.id);
-    if (!opinion) {
-      opinion = {
-        feature,
-        stated: 0,
-        likes: 0,
-        dislikes: 0,
-        forceFor: 0,
-        forceAgainst: 0,
-        recentNet: 0,
-        weight: 0,
-        isStreak: false,
-        isRejected: false,
-      };
-      this.all.push(opinion);
-      this.byId.set(feature.id, opinion);
-      this.mayHold[feature.id & FILTER_BITS] = 1;
-    }
+    return this.find(feature.id) ?? this.add(feature);
+  }
+
+  private add(feature: Feature): Opinion {
+    const bucket = feature.id & BUCKET_BITS;
+    const opinion: Linked = {
+      featureId: feature.id,
+      next: this.buckets[bucket],
+      feature,
+      stated: 0,
+      likes: 0,
+      dislikes: 0,
+      forceFor: 0,
+      forceAgainst: 0,
+      recentNet: 0,
+      weight: 0,
+      isStreak: false,
+      isRejected: false,
+    };
+    this.all.push((this.buckets[bucket] = opinion));
     return opinion;
   }
 }
