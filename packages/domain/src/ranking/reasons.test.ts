@@ -70,3 +70,11 @@ it('shows what has been learned, both ways', () => {
     { term: 'horror', label: 'horror', count: 2 },
   ]);
 });
+
+it('gives a shared tag as the reason, and not the catch-all category', () => {
+  const other = (tags, venueId) => makeEvent({ category: 'other', tags, venueId });
+  const likes = reacting('like', [other(['jazz'], 'a'), other([], 'b'), other([], 'c')]);
+  expect(reasonFor(rankSeason(likes), other(['jazz'], 'd'), venueNameOf)).toBe(
+    'You liked a jazz event',
+  );
+});

@@ -8,7 +8,8 @@ import { BASE_SCORE, pointsOf, SCORE_WEIGHTS, type ScoreTerms } from './score';
 
 export { termLabel, type VenueNameOf } from './labels';
 
-const byLiking = (a: Opinion, b: Opinion) => +b.isStreak - +a.isStreak || b.weight - a.weight;
+const byLiking = (a: Opinion, b: Opinion) =>
+  +b.isStreak - +a.isStreak || +a.feature.isCommon - +b.feature.isCommon || b.weight - a.weight;
 const byAversion = (a: Opinion, b: Opinion) => +b.isRejected - +a.isRejected || a.weight - b.weight;
 
 const isLiked = ({ weight, isStreak }: Opinion) => weight > 0 || isStreak;
