@@ -1,5 +1,5 @@
 import type { PushToken } from '@arts-events/domain/records';
-import { activeUsers } from '../account/users';
+import { sql } from 'kysely';
 import { digestOf } from '../auth/secrets';
 import type { Database } from '../db/database';
 
@@ -25,7 +25,10 @@ export async function deletePushToken(db: Database, userId: string, token: strin
 
 /** The people who have a device to alert and have not turned alerts off. */
 export const recipients = (db: Database) =>
-  activeUsers(db)
+  db
+    .selectFrom('users')
+    // Not `activeUsers`: given "is null", SQLite walks that index through every user for each batch.
+    .where(({ fn }) => fn.coalesce('users.deletion_requested_at', sql.lit('')), '=', '')
     .leftJoin('notification_prefs', 'notification_prefs.user_id', 'users.id')
     .where((eb) => eb('enabled', 'is', null).or('enabled', '=', 1))
     .where(({ exists, selectFrom }) =>
